@@ -72,3 +72,8 @@ seoul-120:
     en: Press 9 for languages. Weekdays 09:00–18:00
     ko: 외국어 상담은 9번, 평일 09:00~18:00
   sources: [oneload-transit-notes]
+
+tmoney:
+  name: { en: T-money taxi help line, ko: 티머니 택시 고객센터 }
+  phoneNumber: 1644-1188
+  sources: [nadri-city-guides]

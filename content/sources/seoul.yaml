@@ -163,3 +163,10 @@ mustarddata-airport-taxis:
   subject: { en: Taxi estimates from Gimpo Airport, ko: 김포공항 택시 예상 요금 }
   url: https://github.com/leeks92/flight-mustarddata/blob/main/src/lib/airport-parking.ts
   verifiedAt: 2026-02-16
+
+korea-experience-subway-gates:
+  type: evidence
+  label: { en: Korea Experience, ko: 코리아 익스피리언스 }
+  subject: { en: Subway apps and gate errors, ko: 지하철 앱과 개찰구 오류 }
+  url: https://github.com/tepero80/korea-experience/blob/52cf370b6412/content/deep-dive/subway-apps-kakaometro-vs-seoul-subway-2026.md
+  verifiedAt: 2026-02-17
