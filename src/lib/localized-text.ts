@@ -7,6 +7,11 @@ export interface LocalizedText {
   ko?: string;
 }
 
+/** Returns Korean for the language code "ko", and English for every other. */
+export function resolveLanguage(languageCode: string | null): Language {
+  return languageCode === "ko" ? "ko" : "en";
+}
+
 /** Returns the text in `language`, or in English if that one is missing or blank. */
 export function localizeText(text: LocalizedText, language: Language): string {
   return text[language]?.trim() || text.en;
@@ -18,11 +23,11 @@ export function getPairedText(text: LocalizedText, language: Language): string |
   return pairedText === localizeText(text, language) ? undefined : pairedText;
 }
 
-export function getName(entity: { nameEn: string; nameKo: string }): LocalizedText {
+export function getName(entity: { nameEn: string; nameKo: string }): Required<LocalizedText> {
   return { en: entity.nameEn, ko: entity.nameKo };
 }
 
-export function getTitle(entity: { titleEn: string; titleKo: string }): LocalizedText {
+export function getTitle(entity: { titleEn: string; titleKo: string }): Required<LocalizedText> {
   return { en: entity.titleEn, ko: entity.titleKo };
 }
 
