@@ -1,0 +1,68 @@
+import type { journey as english } from "../en/journey";
+
+export const journey: typeof english = {
+  progress: "{{stepCount}}단계 중 {{stepNumber}}단계",
+  done: "완료",
+  back: "이전",
+  showKorean: "한국어 보여주기",
+  stuck: "도움이 필요해요",
+  allSteps: "전체 단계",
+  currentStep: "현재 단계",
+  check: "확인",
+  floorChange: "층 이동: {{from}}에서 {{to}}까지",
+  stepType: {
+    reserve: "예매",
+    walk: "도보",
+    buy: "구매",
+    board: "승차",
+    ride: "이동",
+    transfer: "환승",
+    exit: "나가기",
+  },
+  stops: {
+    count_one: "{{count}}개 정거장",
+    count_other: "{{count}}개 정거장",
+    expand_one: "{{count}}개 정거장 더 보기",
+    expand_other: "{{count}}개 정거장 더 보기",
+    collapse: "접기",
+    beforeLast: "여기를 지나면 내릴 준비를 하세요",
+    last: "여기서 내리세요",
+    unlisted: "중간에 다른 곳에도 설 수 있어요.",
+  },
+  pay: {
+    label: "결제",
+    perVehicle: "결제 (1대 기준)",
+    fallback: "카드가 안 될 때",
+    method: {
+      transit_card: "교통카드 태그",
+      card: "신용카드 또는 체크카드",
+      cash: "원화 현금",
+      ticket: "승차권 사용",
+      none: "여기서는 결제하지 않아요",
+    },
+  },
+  summary: { fare: "요금", elapsed: "걸린 시간", steps: "단계" },
+  retired: {
+    title: "안내가 종료된 경로",
+    message: "더 이상 제공하지 않는 경로예요. 단계는 계속 볼 수 있어요.",
+    chooseRoute: "새 경로 고르기",
+  },
+  keep: "지금 여정 계속하기",
+  replace: {
+    title: "진행 중인 여정을 끝낼까요?",
+    message: "여정은 한 번에 하나만 진행할 수 있어요.",
+    confirm: "끝내고 새 여정 시작",
+  },
+  end: {
+    action: "이 여정 끝내기",
+    title: "이 여정을 끝낼까요?",
+    message: "여정 기록에 남고, 거기서 다시 시작할 수 있어요.",
+    confirm: "여정 끝내기",
+  },
+  none: {
+    title: "진행 중인 여정이 없어요",
+    message: "목적지를 고르면 한 단계씩 안내해 드려요.",
+    action: "목적지 고르기",
+  },
+  completion: { title: "{{destination}}에 도착했어요" },
+};

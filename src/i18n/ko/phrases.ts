@@ -1,0 +1,3 @@
+import type { phrases as english } from "../en/phrases";
+
+export const phrases: typeof english = {};
