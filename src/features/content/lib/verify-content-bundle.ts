@@ -1,8 +1,8 @@
+import { MAX_BUNDLE_BYTES } from "@/constants/bundle-limits";
+
 import { ContentError } from "./content-error";
 import type { ContentIndex } from "./content-index";
 import { parseContentBundle } from "./parse-content-bundle";
-
-export const MAX_BUNDLE_BYTES = 10_000_000;
 
 /** Returns the lowercase hex SHA-256 digest of the UTF-8 encoding of `text`. */
 type ComputeSha256 = (text: string) => Promise<string>;
