@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+
+import type { ItineraryStep } from "@/features/content/lib/itinerary";
+
+import { CheckList } from "./CheckList";
+import { PaymentBlock } from "./PaymentBlock";
+import { SignPanel } from "./SignPanel";
+import { StopList } from "./StopList";
+
+interface StepDetailsProps {
+  step: ItineraryStep;
+}
+
+/** A step's sign, stops, checks and payment. The parent supplies the gaps. */
+export function StepDetails({ step }: StepDetailsProps): ReactNode {
+  return (
+    <>
+      <SignPanel step={step} />
+      {step.transitLeg && step.line && (
+        <StopList transitLeg={step.transitLeg} stops={step.stops} lineColor={step.line.color} />
+      )}
+      <CheckList checks={step.checks} />
+      <PaymentBlock step={step} />
+    </>
+  );
+}
