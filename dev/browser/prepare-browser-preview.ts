@@ -1,0 +1,43 @@
+import { parseContentBundle } from "@/features/content/lib/parse-content-bundle";
+import { resolveLanguage } from "@/lib/localized-text";
+import type { Services } from "@/services/services";
+import { buildSettings, writeSavedState } from "@dev/factories/traveler";
+import { DEFAULT_NOW } from "@dev/fakes/fake-clock";
+import { createMemoryFileStorage } from "@dev/fakes/memory-file-storage";
+import { SCENARIOS } from "@dev/scenarios";
+import type { Scenario } from "@dev/scenarios/scenario";
+
+import { createBrowserServices } from "./create-browser-services";
+import { emulatePhoneText, emulateTextScale } from "./emulate-phone-text";
+
+/** Applies the `scenario` and `textScale` query parameters, and returns the preview's services. */
+export async function prepareBrowserPreview(): Promise<Services> {
+  const parameters = new URLSearchParams(window.location.search);
+  const scenarioName = parameters.get("scenario");
+  const textScale = Number(parameters.get("textScale"));
+
+  emulatePhoneText();
+  if (textScale > 1) emulateTextScale(textScale);
+  if (scenarioName === null) return createBrowserServices();
+
+  const scenario = SCENARIOS[scenarioName];
+  if (!scenario) throw new Error(`scenario "${scenarioName}" is not in dev/scenarios`);
+  return createScenarioServices(scenario);
+}
+
+async function createScenarioServices(scenario: Scenario): Promise<Services> {
+  const clockOffsetMs = Date.parse(scenario.now ?? DEFAULT_NOW) - Date.now();
+  const services: Services = {
+    ...createBrowserServices(),
+    clock: { getNow: () => new Date(Date.now() + clockOffsetMs) },
+    fileStorage: createMemoryFileStorage(),
+  };
+
+  const { bundle } = parseContentBundle(await services.assetReader.readText("contentBundle"));
+  const language = resolveLanguage(services.localeProvider.getLanguageCode());
+  writeSavedState(services.fileStorage, {
+    settings: buildSettings({ language }),
+    ...scenario.buildState?.(bundle),
+  });
+  return { ...services, ...scenario.overrideServices?.(services) };
+}
