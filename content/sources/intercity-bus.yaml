@@ -99,3 +99,10 @@ korea-experience-busan-terminals:
   subject: { en: The bus terminals of Busan, ko: 부산 버스터미널 }
   url: https://github.com/tepero80/korea-experience/blob/main/content/posts/busan-seobu-bus-terminal-to-gimhae-airport.md
   verifiedAt: 2026-11-23
+
+korea-experience-bus-classes:
+  type: evidence
+  label: { en: Korea Experience, ko: 코리아 익스피리언스 }
+  subject: { en: Bus classes and rest stops, ko: 버스 등급과 휴게소 }
+  url: https://github.com/tepero80/korea-experience/blob/00cfff9c2f84/content/posts/intercity-bus-travel-booking-apps-and-routes.md
+  verifiedAt: 2026-02-08
