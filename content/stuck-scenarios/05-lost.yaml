@@ -15,6 +15,9 @@ lost:
     - en: At Seoul Station, AREX stops on B7. Its help desk and the way to Lines 1 and 4 are on B3. KTX is on 2F.
       ko: 서울역 공항철도 승강장은 지하 7층, 고객안내센터와 1·4호선 환승 통로는 지하 3층, KTX는 2층이에요.
       hubs: [seoul-station]
+    - en: The Express Bus Terminal has two halls. Follow 호남선 for Jeonju, Gwangju and Yeosu, and 경부선 for Busan and the east coast.
+      ko: 고속버스터미널은 두 곳으로 나뉘어요. 전주·광주·여수행은 ‘호남선’, 부산·동해안행은 ‘경부선’을 따라가세요.
+      hubs: [express-bus-terminal]
     - en: At Gimpo Airport, the “Subway” signs lead to all trains. It is a long walk, so keep going.
       ko: 김포공항에서는 ‘지하철’ 표지판을 따라가면 모든 열차를 탈 수 있어요. 꽤 머니 계속 걸어가세요.
       hubs: [gmp]

@@ -20,11 +20,15 @@ missed-stop:
     - en: Line 9 express trains (급행) skip stations. Ride back on a local train (일반).
       ko: 9호선 급행은 일부 역에 서지 않아요. 돌아갈 때는 일반열차를 타세요.
       modes: [subway]
-      lines: [seoul-9]
+      lines: [seoul-9, seoul-9-express]
     - en: Line 2 is a loop. Choose the platform by the next station on the sign.
       ko: 2호선은 순환선이에요. 표지판의 다음 역을 보고 승강장을 고르세요.
       modes: [subway]
       lines: [seoul-2]
+    - en: Not sure which train goes back? Ask station staff or call AREX.
+      ko: 어느 열차로 돌아가야 할지 모르겠으면 역 직원이나 공항철도 고객센터에 물어보세요.
+      modes: [airport_rail]
+      contact: arex
     - en: Stay on board. The Express stops only at the two airport terminals and Seoul Station.
       ko: 그대로 타고 계세요. 직통열차는 공항 두 터미널과 서울역에만 서요.
       modes: [airport_express]
