@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { OperatorContactSchema, TransportModeSchema } from "@/features/content/schema";
 
-import { DateSchema, RangeSchema, RequiredIdsSchema, TextSchema } from "./fields";
+import { DateSchema, IdsSchema, RangeSchema, RequiredIdsSchema, TextSchema } from "./fields";
 
 export const ReleaseSchema = v.strictObject({
   version: v.pipe(
@@ -10,6 +10,8 @@ export const ReleaseSchema = v.strictObject({
     v.regex(/^\d{4}\.\d{2}\.\d+$/, (issue) => `expected YYYY.MM.N but received ${issue.received}`),
   ),
   publishedAt: DateSchema,
+  /** Sources of the positions on the map. */
+  sources: v.optional(IdsSchema),
 });
 
 export const SourceEntrySchema = v.strictObject({
@@ -46,4 +48,8 @@ export const HolidayEntrySchema = v.strictObject({
   isPeakTravel: v.optional(v.boolean()),
 });
 
+export type Release = v.InferOutput<typeof ReleaseSchema>;
+export type SourceEntry = v.InferOutput<typeof SourceEntrySchema>;
+export type ContactEntry = v.InferOutput<typeof ContactEntrySchema>;
+export type HolidayEntry = v.InferOutput<typeof HolidayEntrySchema>;
 export type FareEntry = v.InferOutput<typeof FareEntrySchema>;

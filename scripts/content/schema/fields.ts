@@ -38,7 +38,7 @@ export const DateSchema = v.pipe(
 /** "HH:MM" from the start of the service day, so 01:20 on the following night is "25:20". */
 export const ServiceMinuteSchema = v.pipe(
   v.string(),
-  v.regex(/^[0-2]\d:[0-5]\d$/, (issue) => `expected HH:MM but received ${issue.received}`),
+  v.regex(/^[0-3]\d:[0-5]\d$/, (issue) => `expected HH:MM but received ${issue.received}`),
   v.transform((time) => Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3))),
 );
 

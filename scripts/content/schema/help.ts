@@ -71,6 +71,7 @@ export const GuideEntrySchema = v.strictObject({
   sources: v.optional(IdsSchema, []),
 });
 
+export type PhraseEntry = v.InferOutput<typeof PhraseEntrySchema>;
 export type GuideEntry = v.InferOutput<typeof GuideEntrySchema>;
 export type GuideRangeEntry = v.InferOutput<typeof GuideRangeSchema>;
 export type StuckScenarioEntry = v.InferOutput<typeof StuckScenarioEntrySchema>;

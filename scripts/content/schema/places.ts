@@ -64,3 +64,4 @@ export type SearchableNameEntry = v.InferOutput<typeof SearchableNameEntrySchema
 export type AreaEntry = v.InferOutput<typeof AreaEntrySchema>;
 export type HubEntry = v.InferOutput<typeof HubEntrySchema>;
 export type StationEntry = v.InferOutput<typeof StationEntrySchema>;
+export type RunwayEntry = v.InferOutput<typeof RunwayEntrySchema>;

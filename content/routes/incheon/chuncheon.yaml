@@ -1,0 +1,20 @@
+"{hub}-chuncheon-bus":
+  hubs: [icn-t1, icn-t2]
+  area: chuncheon
+  segments:
+    - { use: "{hub}-to-bus" }
+    - { use: intercity-bus-boarding }
+    - { use: intercity-bus, leg: bus-chuncheon }
+
+"{hub}-chuncheon-yongsan-itx":
+  hubs: [icn-t1, icn-t2]
+  area: chuncheon
+  segments:
+    - { use: train-reservation, leg: itx-yongsan-chuncheon }
+    - { use: "{hub}-to-rail" }
+    - { use: all-stop-gate, fare: "all-stop-{hub}-central" }
+    - { use: all-stop-train, leg: all-stop-seoul-station }
+    - { use: seoul-station-change }
+    - { use: subway-train, leg: line-1-seoul-yongsan }
+    - { use: subway-to-train-hall }
+    - { use: train, leg: itx-yongsan-chuncheon }

@@ -1,0 +1,108 @@
+# Light rail, metro and limousine buses from Gimhae Airport.
+
+light-rail-boarding:
+  steps:
+    walk-to-rail:
+      type: walk
+      scope: line
+      instruction:
+        en: Cross the road to the light rail station
+        ko: 길 건너 경전철 공항역으로 가세요
+      checks:
+        - en: It faces international Gate 3, or domestic Gate 1
+          ko: 국제선은 3번, 국내선은 1번 게이트 맞은편이에요
+        - en: Last trains are not confirmed. After 23:00, ask staff whether the metro still runs
+          ko: 막차 시각은 확인되지 않았어요. 23시 이후에는 지하철이 다니는지 직원에게 물어보세요
+      sign: { en: Light Rail, ko: 경전철 }
+      phrase: way-to-line
+      minutes: [4, 7]
+      pins: [from, hub]
+    buy:
+      type: buy
+      instruction: { en: "Buy a light rail ticket to {to}", ko: "{to}까지 가는 경전철 표를 사세요" }
+      checks:
+        - en: "With a loaded T-money card, just tap in: the change costs less"
+          ko: 충전된 티머니가 있으면 바로 찍으세요. 환승 할인도 돼요
+      phrase: single-ticket
+      minutes: [4, 9]
+      payment: gimhae-light-rail
+      chargesFare: true
+  stepFreeNote:
+    en: "Light rail and metro: elevators not confirmed."
+    ko: "경전철·지하철: 엘리베이터 미확인."
+  sources: [korea-experience-gimhae-airport]
+
+sasang-change:
+  steps:
+    sasang-change:
+      type: transfer
+      scope: line
+      instruction:
+        en: Leave the light rail gates and walk to {line}
+        ko: 경전철 개찰구를 나와 {line|으로/로} 가세요
+      checks:
+        - en: Follow the green metro signs, not those for the Korail station
+          ko: 기차역이 아니라 초록색 지하철 표지판을 따라가세요
+      sign: { en: "Transfer to {line}", ko: "{line} 갈아타는 곳" }
+      phrase: change-to
+      minutes: [5, 8]
+    buy:
+      type: buy
+      instruction:
+        en: Buy a metro ticket to {ticketStop}
+        ko: "{ticketStop}까지 가는 지하철 표를 사세요"
+      checks:
+        - { en: The light rail ticket is not valid here, ko: 경전철 표로는 탈 수 없어요 }
+        - en: With a loaded T-money card, just tap in
+          ko: 충전된 티머니가 있으면 바로 찍고 들어가세요
+      phrase: single-ticket
+      minutes: [4, 9]
+      payment: busan-metro
+      chargesFare: true
+
+busan-metro-exit:
+  steps:
+    exit:
+      type: exit
+      instruction:
+        en: Pass the gates and find your exit on the station map
+        ko: 개찰구를 나와 역 안내도에서 출구를 찾으세요
+      checks:
+        - en: Use the same ticket or card as on the way in
+          ko: 들어올 때 쓴 표나 카드를 찍으세요
+      sign: { en: Way Out, ko: 나가는 곳 }
+      phrase: way-to-address
+      minutes: [3, 5]
+      pins: [to]
+
+gimhae-limousine-boarding:
+  steps:
+    buy:
+      type: buy
+      instruction:
+        en: Buy a limousine ticket at the machine near Gate 4
+        ko: 4번 게이트 근처 발매기에서 리무진 표를 사세요
+      checks:
+        - en: You can pay by card at the door only if seats remain
+          ko: 남은 좌석이 있을 때만 버스에서 카드로 낼 수 있어요
+      phrase: line-ticket
+      minutes: [4, 8]
+      payment: gimhae-limousine
+      chargesFare: true
+      bookingSource: bustago-booking
+      pins: [hub]
+      pinLabel: { en: "Ticket machine, near Gate 4", ko: "발매기, 4번 게이트 근처" }
+    board:
+      type: board
+      scope: line
+      instruction: { en: "Wait at bay {bay}", ko: "{bay}번 승차장에서 기다리세요" }
+      checks:
+        - en: Both limousine lines leave from here. Yours is {line}
+          ko: 리무진 두 노선이 함께 서요. {line|을/를} 타세요
+        - { en: "Two bags each, under 30 kg in all", ko: "짐은 두 개, 합쳐서 30kg 미만이에요" }
+      sign: { en: Airport Limousine, ko: 공항리무진, variant: bay }
+      boardingPoint: { en: "Bay {bay}", ko: "{bay}번 승차장" }
+      phrase: is-bay
+      minutes: [5, 30]
+      pins: [from]
+  sources: [go2busan-late-arrival]

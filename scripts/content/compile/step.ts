@@ -1,0 +1,106 @@
+import { getEntities, getEntity } from "@/features/content/lib/content-index";
+import type { Phrase, Step, TransitLeg } from "@/features/content/schema";
+
+import type { Catalog } from "../load/catalog";
+import { fillText } from "../placeholders";
+import { RouteError } from "../problem";
+import type { BilingualText } from "../schema";
+import { deriveId } from "./derived-id";
+import { compilePhrase } from "./phrases";
+import { compilePins } from "./pins";
+import { getArrival, type PlannedStep } from "./plan";
+import { sumRanges } from "./ranges";
+import { getStepValues, type StepValues } from "./step-values";
+
+const MAX_CHECK_COUNT = 3;
+
+type SignFields = Pick<Step, "signTextKo" | "signTextEn" | "signVariant" | "signCode">;
+
+export interface CompiledStep {
+  step: Step;
+  phrase: Phrase;
+}
+
+export function compileStep(planned: PlannedStep, catalog: Catalog): CompiledStep {
+  const { template, ride, payment, minutes } = planned;
+  const values = getStepValues(planned, catalog);
+  const instruction = fillText(template.instruction, values);
+  const phrase = compilePhrase(template.phrase, values, catalog);
+  const pins = compilePins(planned, values, catalog);
+  const fares = getEntities(catalog.fares, planned.fareIds);
+  const fare = fares.length > 0 ? sumRanges(fares.map(({ krw }) => krw)) : undefined;
+  const isRide = template.type === "ride";
+
+  const step: Step = {
+    id: createStepId(planned),
+    order: planned.order,
+    stepType: template.type,
+    instructionEn: instruction.en,
+    instructionKo: instruction.ko,
+    checks: compileChecks(planned, values),
+    payMethod: payment?.method ?? "none",
+    fareMinKrw: fare?.min ?? null,
+    fareMaxKrw: fare?.max ?? null,
+    paymentNote: payment?.note,
+    paymentFallback: payment?.fallback,
+    ...compileSign(planned, values),
+    phraseId: phrase.id,
+    bookingUrl: template.bookingSource
+      ? getEntity(catalog.sources, template.bookingSource).url
+      : null,
+    lat: pins[0]?.lat ?? null,
+    lng: pins[0]?.lng ?? null,
+    pins,
+    timeMinMin: minutes.min,
+    timeMaxMin: minutes.max,
+    floorChange: template.floors && { from: template.floors[0], to: template.floors[1] },
+    transitLeg: isRide ? compileTransitLeg(planned, values) : undefined,
+    lineId: isRide ? undefined : ride.leg.line,
+    hubId: isRide ? ride.to.hub : (planned.hubId ?? ride.to.hub),
+  };
+  return { step, phrase };
+}
+
+/** Uses only the ids of entries, so that an edit to a fare or to wording changes no step id. */
+function createStepId({ key, hubId, template, ride, fareIds, ticketStopId }: PlannedStep): string {
+  const scopeId = template.scope === "line" ? ride.leg.line : ride.legId;
+  return deriveId(key, [hubId, scopeId, fareIds[0], ticketStopId]);
+}
+
+function compileChecks(planned: PlannedStep, values: StepValues): BilingualText[] {
+  const { template, ride } = planned;
+  const legChecks = template.scope === "leg" ? ride.leg.checks[template.type] : undefined;
+  const checks = [
+    ...(legChecks ?? []),
+    ...(ride.line.checks[template.type] ?? []),
+    ...(getArrival(planned)?.checks ?? []),
+    ...template.checks.map((check) => fillText(check, values)),
+  ];
+  if (checks.length === 0 || checks.length > MAX_CHECK_COUNT) {
+    throw new RouteError(
+      `step "${planned.key}" of leg "${ride.legId}" has ${checks.length} checks; expected 1 to ${MAX_CHECK_COUNT}`,
+    );
+  }
+  return checks;
+}
+
+function compileSign({ template: { sign } }: PlannedStep, values: StepValues): SignFields {
+  if (!sign) return { signTextKo: null };
+  const { variant } = sign;
+  const text = fillText(sign, values);
+  return {
+    signTextKo: text.ko,
+    signTextEn: text.en,
+    signVariant: variant,
+    signCode: variant === "bay" || variant === "exit" ? values[variant]?.en : undefined,
+  };
+}
+
+function compileTransitLeg({ ride, template }: PlannedStep, values: StepValues): TransitLeg {
+  return {
+    lineId: ride.leg.line,
+    direction: template.sign?.variant === "platform" ? fillText(template.sign, values) : undefined,
+    stationIds: ride.stationIds,
+    hasUnlistedStops: ride.line.stops ? undefined : true,
+  };
+}
