@@ -1,1 +1,31 @@
-export const phrases = {};
+export const phrases = {
+  title: "Phrases",
+  subtitle: "Tap one and show your screen. They work offline.",
+  filter: "Ticket, taxi, toilet…",
+  noMatch: {
+    title: "No phrase for that yet",
+    message: "Try one simple word, or ask staff to call the tourist hotline for an interpreter.",
+  },
+  openHint: "Shows it in large Korean text",
+  showKorean: "Show Korean",
+  showLandscape: "Turn sideways",
+  showPortrait: "Turn upright",
+  speak: "Say it",
+  otherPhrases: "Other phrases",
+  answers: { prompt: "They can tap an answer", title: "They answered", dismiss: "Ask again" },
+  sections: {
+    currentStep: "This step",
+    journey: "This journey",
+    lodging: "My stay",
+    basics: "Basics",
+    directions: "Finding the way",
+    tickets: "Tickets",
+    payment: "Paying",
+    train: "Train and subway",
+    bus: "Bus",
+    taxi: "Taxi",
+    accessibility: "Accessibility",
+    emergency: "Emergency",
+    general: "General",
+  },
+};
