@@ -16,9 +16,7 @@ export function StepDetails({ step }: StepDetailsProps): ReactNode {
   return (
     <>
       <SignPanel step={step} />
-      {step.transitLeg && step.line && (
-        <StopList transitLeg={step.transitLeg} stops={step.stops} lineColor={step.line.color} />
-      )}
+      <StopList step={step} />
       <CheckList checks={step.checks} />
       <PaymentBlock step={step} />
     </>

@@ -35,14 +35,14 @@ export function StopItem({ stop, position, lineColor }: StopItemProps): ReactNod
   const isLast = position === "last";
 
   return (
-    <View accessible style={styles.row}>
-      <StopTrack
-        lineColor={lineColor}
-        markerSize={markerSize}
-        isFirst={position === "first"}
-        isLast={isLast}
-      />
-      <View style={styles.text}>
+    <View accessible>
+      <View style={styles.row}>
+        <StopTrack
+          lineColor={lineColor}
+          markerSize={markerSize}
+          hasLineAbove={position !== "first"}
+          hasLineBelow={!isLast}
+        />
         <SplitRow style={styles.names}>
           <AppText variant={variant} color={color}>
             {localizeText(getName(stop), language)}
@@ -53,23 +53,25 @@ export function StopItem({ stop, position, lineColor }: StopItemProps): ReactNod
             </AppText>
           )}
         </SplitRow>
-        {position === "beforeLast" && (
-          <AppText variant="captionStrong" color="warningText">
-            {t("journey.stops.beforeLast")}
-          </AppText>
-        )}
-        {isLast && (
-          <AppText variant="captionStrong" color="primaryText">
-            {t("journey.stops.last")}
-          </AppText>
-        )}
       </View>
+      {(position === "beforeLast" || isLast) && (
+        <View style={styles.row}>
+          <StopTrack lineColor={lineColor} hasLineAbove={!isLast} hasLineBelow={!isLast} />
+          <AppText
+            variant="captionStrong"
+            color={isLast ? "primaryText" : "warningText"}
+            style={styles.hint}
+          >
+            {t(`journey.stops.${position}`)}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ space }) => ({
   row: { flexDirection: "row" },
-  text: { flex: 1, paddingVertical: space.xs },
-  names: { rowGap: 0 },
+  names: { flex: 1, rowGap: 0, paddingVertical: space.xs },
+  hint: { marginTop: -space.xs, marginBottom: space.xxs },
 }));

@@ -9,7 +9,7 @@ import { AppPressable } from "@/components/AppPressable";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { createStylesHook } from "@/components/use-theme";
-import type { Station, TransitLeg } from "@/features/content/schema";
+import type { ItineraryStep } from "@/features/content/lib/itinerary";
 import { useLocalize } from "@/i18n/use-localize";
 
 import { StopItem, type StopPosition } from "./StopItem";
@@ -19,37 +19,41 @@ import { StopTrack } from "./StopTrack";
 const MAX_UNCOLLAPSED_STOP_COUNT = 5;
 
 interface StopListProps {
-  transitLeg: TransitLeg;
-  stops: Station[];
-  lineColor: string;
+  step: ItineraryStep;
 }
 
-export function StopList({ transitLeg, stops, lineColor }: StopListProps): ReactNode {
+/** The stops of a ride. Renders nothing for any other step. */
+export function StopList({ step }: StopListProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const localize = useLocalize();
   const [isExpanded, setIsExpanded] = useState(false);
+  const { transitLeg, stops, line } = step;
+  if (!transitLeg || !line) return null;
+
+  const { direction } = transitLeg;
+  const isDirectionOnSign = direction?.en === step.signTextEn;
   const isCollapsible = stops.length > MAX_UNCOLLAPSED_STOP_COUNT;
   const [firstItem, ...laterItems] = stops.map((stop, index) => (
     <StopItem
       key={index}
       stop={stop}
       position={getStopPosition(index, stops.length)}
-      lineColor={lineColor}
+      lineColor={line.color}
     />
   ));
 
   return (
     <Card style={styles.card}>
-      {transitLeg.direction && (
+      {direction && !isDirectionOnSign && (
         <AppText variant="captionStrong" color="textSecondary" style={styles.caption}>
-          {localize(transitLeg.direction)}
+          {localize(direction)}
         </AppText>
       )}
       {firstItem}
       {isCollapsible && (
         <View style={styles.toggleRow}>
-          <StopTrack lineColor={lineColor} />
+          <StopTrack lineColor={line.color} />
           <AppPressable
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}

@@ -9,19 +9,24 @@ interface StopTrackProps {
   lineColor: string;
   /** Omit it for a row that is not a stop. */
   markerSize?: number;
-  isFirst?: boolean;
-  isLast?: boolean;
+  hasLineAbove?: boolean;
+  hasLineBelow?: boolean;
 }
 
 /** One row's part of the colored line that joins the stops. */
-export function StopTrack({ lineColor, markerSize, isFirst, isLast }: StopTrackProps): ReactNode {
+export function StopTrack({
+  lineColor,
+  markerSize,
+  hasLineAbove = true,
+  hasLineBelow = true,
+}: StopTrackProps): ReactNode {
   const styles = useStyles();
   const lineStyle = { backgroundColor: lineColor };
 
   return (
     <View style={styles.column}>
-      <View style={[styles.halfLine, !isFirst && lineStyle]} />
-      <View style={[styles.halfLine, !isLast && lineStyle]} />
+      <View style={[styles.halfLine, hasLineAbove && lineStyle]} />
+      <View style={[styles.halfLine, hasLineBelow && lineStyle]} />
       {markerSize !== undefined && (
         <View
           style={[styles.marker, { width: markerSize, height: markerSize, borderColor: lineColor }]}

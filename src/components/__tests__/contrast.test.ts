@@ -1,0 +1,42 @@
+import { colord, extend } from "colord";
+import a11yPlugin from "colord/plugins/a11y";
+
+import { BUTTON_COLORS } from "@/components/Button";
+import { darkTheme, lightTheme, TONE_COLORS, type ColorToken } from "@/constants/theme";
+
+extend([a11yPlugin]);
+
+const PAGE_TEXT_TOKENS: ColorToken[] = [
+  "textPrimary",
+  "textSecondary",
+  "textTertiary",
+  "primaryText",
+  "successText",
+  "warningText",
+];
+
+function buildPairs(background: ColorToken, foregrounds: ColorToken[]) {
+  return foregrounds.map((foreground) => ({ background, foreground }));
+}
+
+const colorPairs = [
+  ...Object.values(TONE_COLORS),
+  ...Object.values(BUTTON_COLORS),
+  ...buildPairs("background", PAGE_TEXT_TOKENS),
+  ...buildPairs("surface", PAGE_TEXT_TOKENS),
+  ...buildPairs("signBackground", ["signText", "signTextSecondary", "signHighlight"]),
+  ...buildPairs("signHighlight", ["onSignHighlight"]),
+  ...buildPairs("heroBackground", ["heroText", "heroTextSecondary", "heroAccent"]),
+];
+
+describe.each([
+  ["light", lightTheme],
+  ["dark", darkTheme],
+])("%s theme", (_name, { color }) => {
+  it.each(colorPairs)(
+    "gives $foreground on $background a contrast of 4.5",
+    ({ background, foreground }) => {
+      expect(colord(color[foreground]).contrast(color[background])).toBeGreaterThanOrEqual(4.5);
+    },
+  );
+});
