@@ -13,3 +13,6 @@ release:
     - osm-stations
     - osm-airports
     - osm-express-bus-terminal
+    - koreabusinfo-bay-guide
+    - ibs-sign-photos
+    - airport-bus-stop-names

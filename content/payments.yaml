@@ -114,15 +114,6 @@ taxi:
     ko: 티머니나 현금으로 내세요.
   sources: [horang-transit-guide]
 
-international-taxi:
-  method: card
-  foreignCard: "yes"
-  note: { en: International Taxi takes foreign cards., ko: 인터내셔널 택시는 해외 카드를 받아요. }
-  fallback:
-    en: Try another card or pay cash.
-    ko: 다른 카드나 현금으로 내세요.
-  sources: [nadri-airport-guide]
-
 gimhae-light-rail:
   method: cash
   foreignCard: partial

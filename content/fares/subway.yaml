@@ -8,3 +8,5 @@ tmoney-preloaded: { krw: 15000, sources: [nadri-airport-guide] }
 # Single tickets, on the light rail and on the metro alike.
 busan-one-zone: { krw: 1700, sources: [huang-busan-guide] }
 busan-two-zones: { krw: 1900, sources: [huang-busan-guide] }
+# Estimate: 32 km in a straight line, so 35 to 50 km by rail.
+subway-seoul-suwon: { krw: [2050, 2450], sources: [nadri-subway-guide] }

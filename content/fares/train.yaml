@@ -4,7 +4,6 @@ ktx-seoul-busan: { krw: 54400, sources: [korail-fare-table] }
 ktx-gwangmyeong-busan: { krw: 52200, sources: [korail-fare-table] }
 ktx-suseo-busan: { krw: 52900, sources: [korail-fare-table] }
 ktx-seoul-daegu: { krw: 39000, sources: [korail-fare-table] }
-ktx-suseo-daegu: { krw: 37500, sources: [korail-fare-table] }
 ktx-seoul-daejeon: { krw: 21600, sources: [korail-fare-table] }
 ktx-gwangmyeong-daejeon: { krw: 19400, sources: [korail-fare-table] }
 ktx-yongsan-gwangju: { krw: [38100, 42000], sources: [korail-fare-table, merged-ktx-fare-table] }

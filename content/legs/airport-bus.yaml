@@ -7,7 +7,7 @@ bus-6001-seoul-station:
   minutes: [60, 100]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - &stop-not-last { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
   figureSources: [nadri-airport-guide]
 
 bus-6015-myeongdong:
@@ -28,7 +28,7 @@ bus-6002-hongdae:
   minutes: [45, 80]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - *stop-not-last
   figureSources: [nadri-airport-guide]
 
 bus-6020-gangnam:
@@ -38,7 +38,7 @@ bus-6020-gangnam:
   minutes: [72, 105]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - *stop-not-last
   figureSources: [seoul-limousine-timetable]
 
 bus-6702-dongdaemun:
@@ -48,7 +48,7 @@ bus-6702-dongdaemun:
   minutes: [80, 115]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - *stop-not-last
   figureSources: [nadri-airport-guide]
 
 bus-6011-jongno:
@@ -90,7 +90,7 @@ bus-6777-songdo:
   minutes: [25, 50]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - *stop-not-last
   figureSources: [korea-experience-bus-6770]
 
 bus-4100-suwon:
@@ -101,7 +101,7 @@ bus-4100-suwon:
   minutes: [70, 105]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - *stop-not-last
   figureSources: [korea-experience-bus-6770, airport-bound-coach-timetable]
 
 bus-8864-pyeongtaek:
@@ -131,7 +131,7 @@ gimhae-limousine-1:
   minutes: [70, 105]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - *stop-not-last
   figureSources: [go2busan-late-arrival]
 
 gimhae-limousine-2:
@@ -141,5 +141,5 @@ gimhae-limousine-2:
   minutes: [45, 70]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - *stop-not-last
   figureSources: [go2busan-late-arrival]

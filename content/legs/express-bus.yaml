@@ -76,7 +76,8 @@ express-bus-sokcho:
   hours: ["06:00", "23:30"]
   checks:
     ride:
-      - en: Sokcho's express and intercity terminals are far apart. Note which is yours
+      - &sokcho-express-intercity
+        en: Sokcho's express and intercity terminals are far apart. Note which is yours
         ko: 속초는 고속터미널과 시외터미널이 멀리 떨어져 있어요
   figureSources: [national-express-bus-data]
   sources: [korea-experience-sokcho-terminals]
@@ -108,7 +109,6 @@ dong-seoul-bus-sokcho:
   hours: ["07:00", "20:00"]
   checks:
     ride:
-      - en: Sokcho's express and intercity terminals are far apart. Note which is yours
-        ko: 속초는 고속터미널과 시외터미널이 멀리 떨어져 있어요
+      - *sokcho-express-intercity
   figureSources: [national-express-bus-data]
   sources: [korea-experience-sokcho-terminals]

@@ -7,7 +7,7 @@ bus-n6701-seoul-station:
   minutes: [60, 70]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - &stop-not-last { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
   figureSources: [nadri-airport-guide]
 
 bus-n6701-myeongdong:
@@ -70,7 +70,7 @@ bus-n6703-jamsil:
   minutes: [70, 80]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - *stop-not-last
   figureSources: [nadri-airport-guide]
 
 bus-n6703-coex:
@@ -80,5 +80,5 @@ bus-n6703-coex:
   minutes: [65, 75]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - *stop-not-last
   figureSources: [nadri-airport-guide]

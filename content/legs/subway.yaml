@@ -5,11 +5,12 @@ line-4-seoul-myeongdong:
   from: seoul-4-seoul-station
   to: seoul-4-myeongdong
   minutes: 4
-  hours: ["05:30", "24:47"]
-  weekendHours: ["05:30", "23:44"]
+  hours: &line-4-weekday ["05:30", "24:47"]
+  weekendHours: &line-4-weekend ["05:30", "23:44"]
   checks:
     ride:
-      - en: Trains for Buramsan (불암산) or Jinjeop (진접) go your way
+      - &trains-buramsan-jinjeop
+        en: Trains for Buramsan (불암산) or Jinjeop (진접) go your way
         ko: 불암산행이나 진접행을 타세요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
@@ -18,12 +19,11 @@ line-4-seoul-chungmuro:
   from: seoul-4-seoul-station
   to: seoul-4-chungmuro
   minutes: [5, 6]
-  hours: ["05:30", "24:47"]
-  weekendHours: ["05:30", "23:44"]
+  hours: *line-4-weekday
+  weekendHours: *line-4-weekend
   checks:
     ride:
-      - en: Trains for Buramsan (불암산) or Jinjeop (진접) go your way
-        ko: 불암산행이나 진접행을 타세요
+      - *trains-buramsan-jinjeop
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-4-seoul-ddp:
@@ -31,12 +31,11 @@ line-4-seoul-ddp:
   from: seoul-4-seoul-station
   to: seoul-4-ddp
   minutes: 8
-  hours: ["05:30", "24:47"]
-  weekendHours: ["05:30", "23:44"]
+  hours: *line-4-weekday
+  weekendHours: *line-4-weekend
   checks:
     ride:
-      - en: Trains for Buramsan (불암산) or Jinjeop (진접) go your way
-        ko: 불암산행이나 진접행을 타세요
+      - *trains-buramsan-jinjeop
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-1-seoul-yongsan:
@@ -87,7 +86,10 @@ line-3-chungmuro-bus-terminal:
   weekendHours: ["05:39", "23:38"]
   checks:
     ride:
-      - { en: Trains for Ogeum (오금) or Suseo (수서) go your way, ko: 오금행이나 수서행을 타세요 }
+      - &trains-ogeum-suseo {
+          en: Trains for Ogeum (오금) or Suseo (수서) go your way,
+          ko: 오금행이나 수서행을 타세요,
+        }
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-3-chungmuro-suseo:
@@ -99,7 +101,7 @@ line-3-chungmuro-suseo:
   weekendHours: ["05:39", "23:28"]
   checks:
     ride:
-      - { en: Trains for Ogeum (오금) or Suseo (수서) go your way, ko: 오금행이나 수서행을 타세요 }
+      - *trains-ogeum-suseo
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-3-bus-terminal-suseo:
@@ -111,7 +113,7 @@ line-3-bus-terminal-suseo:
   weekendHours: ["05:36", "23:43"]
   checks:
     ride:
-      - { en: Trains for Ogeum (오금) or Suseo (수서) go your way, ko: 오금행이나 수서행을 타세요 }
+      - *trains-ogeum-suseo
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-3-bus-terminal-gyodae:
@@ -141,7 +143,8 @@ line-5-gongdeok-jongno-3-ga:
   weekendHours: ["05:52", "23:45"]
   checks:
     ride:
-      - en: Trains for Hanam Geomdansan (하남검단산) or Macheon (마천) both go your way
+      - &trains-hanam-geomdansan
+        en: Trains for Hanam Geomdansan (하남검단산) or Macheon (마천) both go your way
         ko: 하남검단산행과 마천행 모두 가요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
@@ -154,8 +157,7 @@ line-5-gimpo-jongno-3-ga:
   weekendHours: ["05:34", "23:12"]
   checks:
     ride:
-      - en: Trains for Hanam Geomdansan (하남검단산) or Macheon (마천) both go your way
-        ko: 하남검단산행과 마천행 모두 가요
+      - *trains-hanam-geomdansan
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-6-gongdeok-itaewon:
@@ -285,3 +287,16 @@ busan-1-nampo:
   # 14 min running + 8 x 0.5.
   minutes: [14, 18]
   figureSources: [rail-portal-run-times]
+
+line-1-seoul-suwon:
+  line: seoul-1
+  from: seoul-1-seoul-station
+  to: seoul-1-suwon
+  minutes: 62
+  hours: ["05:19", "23:17"]
+  weekendHours: ["05:20", "23:19"]
+  checks:
+    ride:
+      - en: The line splits. Take a train for Seodongtan, Cheonan or Sinchang, not Incheon
+        ko: 인천행이 아니라 서동탄·천안·신창행을 타세요
+  figureSources: [capital-rail-timetable, seoul-metro-transfer-data]

@@ -14,14 +14,6 @@ taxi-myeongdong:
   fare: taxi-central-seoul
   figureSources: [korea-trip-hub-fares]
 
-international-taxi-myeongdong:
-  line: international-taxi
-  to: seoul-4-myeongdong
-  # As taxi-myeongdong.
-  minutes: [60, 90]
-  fare: international-taxi-zone-c
-  figureSources: [korea-trip-hub-fares]
-
 taxi-hongdae:
   line: taxi
   to: arex-hongik
@@ -30,28 +22,12 @@ taxi-hongdae:
   fare: taxi-hongdae
   figureSources: [korea-trip-hub-fares]
 
-international-taxi-hongdae:
-  line: international-taxi
-  to: arex-hongik
-  # As taxi-hongdae.
-  minutes: [55, 80]
-  fare: international-taxi-zone-b
-  figureSources: [korea-trip-hub-fares]
-
 taxi-gangnam:
   line: taxi
   to: seoul-2-gangnam
   # Estimate: 60 to 70 min x 51.0 / 48.7 km, plus 25% for traffic.
   minutes: [65, 90]
   fare: taxi-gangnam
-  figureSources: [korea-trip-hub-fares]
-
-international-taxi-gangnam:
-  line: international-taxi
-  to: seoul-2-gangnam
-  # As taxi-gangnam.
-  minutes: [65, 90]
-  fare: international-taxi-zone-d
   figureSources: [korea-trip-hub-fares]
 
 taxi-dongdaemun:
@@ -86,14 +62,6 @@ taxi-jamsil:
   fare: taxi-jamsil
   figureSources: [korea-trip-hub-fares]
 
-international-taxi-jamsil:
-  line: international-taxi
-  to: seoul-2-jamsil
-  # As taxi-jamsil.
-  minutes: [70, 105]
-  fare: international-taxi-zone-e
-  figureSources: [korea-trip-hub-fares]
-
 taxi-coex:
   line: taxi
   to: seoul-9-bongeunsa
@@ -108,6 +76,10 @@ taxi-gimpo-airport:
   # Estimate: 60 to 70 min x 33.2 / 48.7 km, plus 25% for traffic.
   minutes: [40, 60]
   fare: taxi-gimpo-airport
+  checks:
+    ride:
+      - en: "Say Domestic (국내선) or International (국제선): they are separate buildings"
+        ko: 국내선인지 국제선인지 말하세요. 건물이 달라요
   figureSources: [korea-trip-hub-fares]
 
 taxi-seoul-myeongdong:

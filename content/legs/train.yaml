@@ -36,20 +36,8 @@ ktx-seoul-daegu:
   hours: ["05:03", "22:58"]
   checks:
     ride:
-      - en: The train may go further, and it stops only briefly
-        ko: 종착역이 아닐 수 있고 잠깐만 정차해요
-  figureSources: [korail-timetable]
-
-ktx-suseo-daegu:
-  line: ktx-suseo
-  from: korail-suseo
-  to: korail-daegu
-  minutes: [91, 120]
-  fare: ktx-suseo-daegu
-  hours: ["05:30", "22:40"]
-  checks:
-    ride:
-      - en: The train may go further, and it stops only briefly
+      - &train-may-go
+        en: The train may go further, and it stops only briefly
         ko: 종착역이 아닐 수 있고 잠깐만 정차해요
   figureSources: [korail-timetable]
 
@@ -62,8 +50,7 @@ ktx-seoul-daejeon:
   hours: ["05:03", "23:28"]
   checks:
     ride:
-      - en: The train may go further, and it stops only briefly
-        ko: 종착역이 아닐 수 있고 잠깐만 정차해요
+      - *train-may-go
   figureSources: [korail-timetable]
 
 ktx-gwangmyeong-daejeon:
@@ -75,8 +62,7 @@ ktx-gwangmyeong-daejeon:
   hours: ["05:22", "23:47"]
   checks:
     ride:
-      - en: The train may go further, and it stops only briefly
-        ko: 종착역이 아닐 수 있고 잠깐만 정차해요
+      - *train-may-go
   figureSources: [korail-timetable]
 
 ktx-yongsan-gwangju:
@@ -88,8 +74,7 @@ ktx-yongsan-gwangju:
   hours: ["05:08", "22:23"]
   checks:
     ride:
-      - en: The train may go further, and it stops only briefly
-        ko: 종착역이 아닐 수 있고 잠깐만 정차해요
+      - *train-may-go
   figureSources: [korail-timetable]
 
 ktx-gwangmyeong-gwangju:
@@ -101,8 +86,7 @@ ktx-gwangmyeong-gwangju:
   hours: ["05:25", "22:41"]
   checks:
     ride:
-      - en: The train may go further, and it stops only briefly
-        ko: 종착역이 아닐 수 있고 잠깐만 정차해요
+      - *train-may-go
   figureSources: [korail-timetable]
 
 ktx-gwangmyeong-jeonju:
@@ -114,8 +98,7 @@ ktx-gwangmyeong-jeonju:
   hours: ["05:25", "22:05"]
   checks:
     ride:
-      - en: The train may go further, and it stops only briefly
-        ko: 종착역이 아닐 수 있고 잠깐만 정차해요
+      - *train-may-go
   figureSources: [korail-timetable]
 
 ktx-suseo-jeonju:
@@ -127,8 +110,7 @@ ktx-suseo-jeonju:
   departures: ["06:39", "10:20", "13:09", "19:08"]
   checks:
     ride:
-      - en: The train may go further, and it stops only briefly
-        ko: 종착역이 아닐 수 있고 잠깐만 정차해요
+      - *train-may-go
   figureSources: [korail-timetable]
 
 ktx-seoul-gyeongju:
@@ -140,8 +122,7 @@ ktx-seoul-gyeongju:
   hours: ["05:13", "21:33"]
   checks:
     ride:
-      - en: The train may go further, and it stops only briefly
-        ko: 종착역이 아닐 수 있고 잠깐만 정차해요
+      - *train-may-go
   figureSources: [korail-timetable]
 
 ktx-seoul-gangneung:
@@ -187,7 +168,7 @@ itx-seoul-suwon:
   hours: ["05:54", "22:24"]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - &stop-not-last { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
   figureSources: [national-train-data]
 
 itx-seoul-pyeongtaek:
@@ -199,7 +180,7 @@ itx-seoul-pyeongtaek:
   hours: ["05:54", "22:24"]
   checks:
     ride:
-      - { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - *stop-not-last
   figureSources: [national-train-data]
 
 itx-yongsan-chuncheon:

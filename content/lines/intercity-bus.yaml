@@ -69,7 +69,10 @@ bus-daegu:
   stops: [stop-icn-t2, stop-icn-t1, terminal-dongdaegu]
   checks:
     ride:
-      - { en: "At a rest stop, ask when the bus leaves", ko: 휴게소에 서면 출발 시각을 확인하세요 }
+      - &rest-stop-ask {
+          en: "At a rest stop, ask when the bus leaves",
+          ko: 휴게소에 서면 출발 시각을 확인하세요,
+        }
     buy:
       - en: Ask for the non-stop bus. Your ticket may say 대구동부
         ko: 직통을 달라고 하세요. 표에는 ‘대구동부’로 적힐 수 있어요
@@ -111,7 +114,7 @@ bus-gwangju:
   stops: [stop-icn-t2, stop-icn-t1, terminal-gwangju]
   checks:
     ride:
-      - { en: "At a rest stop, ask when the bus leaves", ko: 휴게소에 서면 출발 시각을 확인하세요 }
+      - *rest-stop-ask
     buy:
       - en: Korea has two Gwangjus. The ticket must say 유·스퀘어, not 경기
         ko: 광주는 두 곳이에요. 표가 ‘경기’가 아닌 ‘유·스퀘어’인지 확인하세요
@@ -228,7 +231,8 @@ bus-gangneung:
   stops: [stop-icn-t2, stop-icn-t1, stop-gimpo, stop-jangpyeong, terminal-gangneung]
   checks:
     ride:
-      - en: It calls at Gimpo Airport first. Stay on board
+      - &calls-gimpo-airport
+        en: It calls at Gimpo Airport first. Stay on board
         ko: 김포공항을 거쳐 가요. 내리지 마세요
   figureSources: [airport-bus-data]
 
@@ -249,8 +253,7 @@ bus-sokcho:
   stops: [stop-icn-t2, stop-icn-t1, stop-gimpo, stop-yangyang, terminal-sokcho]
   checks:
     ride:
-      - en: It calls at Gimpo Airport first. Stay on board
-        ko: 김포공항을 거쳐 가요. 내리지 마세요
+      - *calls-gimpo-airport
   figureSources: [airport-bus-data]
 
 bus-chuncheon:
@@ -344,7 +347,7 @@ express-bus:
   color: "#7A5A32"
   checks:
     ride:
-      - { en: "At a rest stop, ask when the bus leaves", ko: 휴게소에 서면 출발 시각을 확인하세요 }
+      - *rest-stop-ask
 
 dong-seoul-bus:
   name: { en: express bus from Dong Seoul, ko: 동서울발 고속버스 }
@@ -353,4 +356,4 @@ dong-seoul-bus:
   color: "#7A5A32"
   checks:
     ride:
-      - { en: "At a rest stop, ask when the bus leaves", ko: 휴게소에 서면 출발 시각을 확인하세요 }
+      - *rest-stop-ask

@@ -24,6 +24,20 @@ seoul-1:
       seoul-1-yeongdeungpo,
       seoul-1-sindorim,
       seoul-1-guro,
+      seoul-1-gasan-digital-complex,
+      seoul-1-doksan,
+      seoul-1-geumcheon-gu-office,
+      seoul-1-seoksu,
+      seoul-1-gwanak,
+      seoul-1-anyang,
+      seoul-1-myeonghak,
+      seoul-1-geumjeong,
+      seoul-1-gunpo,
+      seoul-1-dangjeong,
+      seoul-1-uiwang,
+      seoul-1-sungkyunkwan-univ,
+      seoul-1-hwaseo,
+      seoul-1-suwon,
     ]
 
 seoul-2:

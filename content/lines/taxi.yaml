@@ -17,8 +17,8 @@ taxi:
     walk:
       - en: Join the Seoul queue. Deluxe and large taxis cost more
         ko: 서울행 줄에 서세요. 모범·대형 택시는 더 비싸요
-    ride:
-      - en: From 22:00 to 04:00 the meter adds a night surcharge
+      - &from-22-00
+        en: From 22:00 to 04:00 the meter adds a night surcharge
         ko: 22시부터 4시까지는 심야 할증이 붙어요
     exit:
       - en: The {fare:airport-expressway-toll} toll is added. No out-of-city surcharge applies
@@ -37,22 +37,9 @@ seoul-taxi:
     gmp: { station: stop-gimpo }
     seoul-station: { station: korail-seoul }
   checks:
-    ride:
-      - en: From 22:00 to 04:00 the meter adds a night surcharge
-        ko: 22시부터 4시까지는 심야 할증이 붙어요
+    walk:
+      - *from-22-00
   figureSources: [nadri-airport-guide]
-
-# No source gives its hours or a night rate.
-international-taxi:
-  name: { en: "International Taxi, flat fare", ko: 인터내셔널 택시(정액) }
-  badge: { en: Int'l Taxi, ko: 인터내셔널 택시 }
-  mode: taxi
-  color: "#4B4F58"
-  contact: international-taxi
-  vehicleCapacity: 4
-  boarding:
-    icn-t1: { station: stop-icn-t1, bay: "4C" }
-    icn-t2: { station: stop-icn-t2, bay: "3C" }
 
 busan-taxi:
   name: { en: Regular taxi, ko: 일반 택시 }
@@ -68,7 +55,7 @@ busan-taxi:
   boarding:
     pus: { station: stop-gimhae }
   checks:
-    ride:
+    walk:
       - en: From 23:00 to 04:00 the meter adds a night surcharge
         ko: 23시부터 4시까지는 심야 할증이 붙어요
     exit:

@@ -19,7 +19,7 @@ ktx-suseo:
   sources: [epickor-srt-merger]
 
 itx:
-  name: { en: ITX or Mugunghwa train, ko: ITX·무궁화호 }
+  name: { en: ITX / Mugunghwa, ko: ITX·무궁화호 }
   badge: { en: ITX, ko: ITX }
   mode: train
   color: "#1B3F94"

@@ -35,7 +35,7 @@ ticket-to:
   category: step
 
 line-ticket:
-  en: One ticket to {to} on {line}, please.
+  en: "{line}, one ticket to {to}, please."
   ko: "{line} {to}까지 한 장 주세요."
   category: step
 
@@ -64,7 +64,7 @@ change-to:
   answers: [straight-ahead, upstairs, downstairs, follow-me]
 
 way-to-line:
-  en: Where do I catch {line}?
+  en: Which way is the {line} platform?
   ko: "{line} 타는 곳이 어디예요?"
   category: step
   answers: [straight-ahead, upstairs, downstairs, follow-me]
@@ -118,7 +118,7 @@ way-to-taxis:
   answers: [straight-ahead, upstairs, downstairs, follow-me]
 
 is-bay:
-  en: Does {line} leave from here?
+  en: "{line}: does it leave from here?"
   ko: "{line} 여기서 타는 거 맞아요?"
   category: step
   answers: ["yes", "no", next-one, follow-me]
@@ -147,9 +147,4 @@ taxi-to:
 taxi-pay:
   en: I will pay by card. A receipt, please.
   ko: 카드로 계산할게요. 영수증 주세요.
-  category: step
-
-taxi-desk:
-  en: I would like an International Taxi. Please write down the total.
-  ko: 인터내셔널 택시를 타고 싶어요. 총 요금을 적어 주세요.
   category: step

@@ -7,7 +7,7 @@ pus-seomyeon-rail:
     - { use: subway-train, leg: light-rail-sasang }
     - { use: sasang-change }
     - { use: subway-train, leg: busan-2-seomyeon }
-    - { use: busan-metro-exit }
+    - { use: any-exit }
 
 pus-haeundae-rail:
   hubs: [pus]
@@ -18,7 +18,7 @@ pus-haeundae-rail:
     - { use: subway-train, leg: light-rail-sasang }
     - { use: sasang-change }
     - { use: subway-train, leg: busan-2-haeundae }
-    - { use: busan-metro-exit }
+    - { use: any-exit }
 
 pus-busan-station-rail:
   hubs: [pus]
@@ -31,7 +31,7 @@ pus-busan-station-rail:
     - { use: subway-train, leg: busan-2-seomyeon }
     - { use: change }
     - { use: subway-train, leg: busan-1-busan-station }
-    - { use: busan-metro-exit }
+    - { use: any-exit }
 
 pus-nampo-rail:
   hubs: [pus]
@@ -44,7 +44,7 @@ pus-nampo-rail:
     - { use: subway-train, leg: busan-2-seomyeon }
     - { use: change }
     - { use: subway-train, leg: busan-1-nampo }
-    - { use: busan-metro-exit }
+    - { use: any-exit }
 
 pus-haeundae-limousine:
   hubs: [pus]

@@ -5,7 +5,7 @@ icn-t1-to-rail:
     walk-to-rail:
       type: walk
       scope: line
-      instruction:
+      instruction: &go-down-b1
         en: Go down to B1 and follow the Airport Railroad signs
         ko: 지하 1층으로 내려가 공항철도 표지판을 따라가세요
       checks:
@@ -18,7 +18,7 @@ icn-t1-to-rail:
       minutes: [7, 10]
       floors: [1F, B1]
       pins: [from, hub]
-      pinLabel:
+      pinLabel: &airport-railroad-b1
         en: Airport Railroad, B1 Transportation Center
         ko: 공항철도, 지하 1층 교통센터
   stepFreeNote:
@@ -31,9 +31,7 @@ icn-t2-to-rail:
     walk-to-rail:
       type: walk
       scope: line
-      instruction:
-        en: Go down to B1 and follow the Airport Railroad signs
-        ko: 지하 1층으로 내려가 공항철도 표지판을 따라가세요
+      instruction: *go-down-b1
       checks:
         - en: In the arrivals hall the signs say Rail, Bus
           ko: 입국장 표지판에는 ‘철도, 버스’라고 적혀 있어요
@@ -44,9 +42,7 @@ icn-t2-to-rail:
       minutes: [5, 10]
       floors: [1F, B1]
       pins: [from, hub]
-      pinLabel:
-        en: Airport Railroad, B1 Transportation Center
-        ko: 공항철도, 지하 1층 교통센터
+      pinLabel: *airport-railroad-b1
   stepFreeNote:
     en: "Terminal 2: elevators to the platform not confirmed."
     ko: "제2터미널: 승강장 엘리베이터 미확인."
@@ -152,7 +148,7 @@ gmp-to-rail:
         en: Follow the Subway signs to Gimpo Airport Station
         ko: 지하철 표지판을 따라 김포공항역으로 가세요
       checks:
-        - en: Several lines meet here. Look for {line}
+        - en: "Several lines meet here. Yours: {line}"
           ko: 여러 노선이 지나요. {line} 표지판을 찾으세요
       sign: { en: Subway, ko: 지하철 }
       phrase: way-to-line

@@ -40,7 +40,7 @@ airport-bus-boarding:
       type: buy
       instruction: { en: "Buy a ticket to {to}", ko: "{to}까지 가는 표를 사세요" }
       checks:
-        - { en: "Ask for {line}", ko: "{line} 표인지 확인하세요" }
+        - { en: "{line} is the one you need", ko: "{line} 표인지 확인하세요" }
       phrase: line-ticket
       minutes: [2, 5]
       payment: bus-ticket
@@ -50,8 +50,12 @@ airport-bus-boarding:
       scope: line
       instruction: { en: "Wait at bay {bay}", ko: "{bay}번 승차장에서 기다리세요" }
       checks:
-        - { en: "Bays can change, so check your ticket", ko: 표에 적힌 승차장을 확인하세요 }
-        - { en: Name your stop and keep the bag tag, ko: 내릴 곳을 말하고 수하물 표를 받으세요 }
+        - &bays-can-change {
+            en: "Bays can change, so check your ticket",
+            ko: 표에 적힌 승차장을 확인하세요,
+          }
+        - en: Tell staff your stop, and keep the bag tag
+          ko: 내릴 곳을 말하고 수하물 표를 받으세요
       sign: { en: Airport Bus, ko: 공항버스, variant: bay }
       boardingPoint: { en: "Bay {bay}", ko: "{bay}번 승차장" }
       phrase: is-bay
@@ -70,9 +74,12 @@ airport-bus:
     exit:
       type: exit
       scope: line
-      instruction: { en: Get off and collect your bags, ko: 내려서 짐을 찾으세요 }
+      instruction: &get-off-collect { en: Get off and collect your bags, ko: 내려서 짐을 찾으세요 }
       checks:
-        - { en: Check your seat before the bus leaves, ko: 두고 내린 물건이 없는지 확인하세요 }
+        - &check-seat-before {
+            en: Check your seat before the bus leaves,
+            ko: 두고 내린 물건이 없는지 확인하세요,
+          }
       phrase: unload-bag
       minutes: [1, 3]
 
@@ -94,14 +101,12 @@ intercity-bus-boarding:
       scope: line
       instruction: { en: "Wait at bay {bay}", ko: "{bay}번 승차장에서 기다리세요" }
       checks:
-        - { en: "Bays can change, so check your ticket", ko: 표에 적힌 승차장을 확인하세요 }
+        - *bays-can-change
         - { en: Use the restroom before you board, ko: 화장실은 미리 다녀오세요 }
       sign: { en: Bus, ko: 버스, variant: bay }
       boardingPoint: { en: "Bay {bay}", ko: "{bay}번 승차장" }
       phrase: is-my-bus
       minutes: [5, 30]
-      pins: [from]
-      pinLabel: { en: Bus bays, ko: 버스 승차장 }
 
 intercity-bus:
   steps:
@@ -113,9 +118,9 @@ intercity-bus:
     exit:
       type: exit
       scope: line
-      instruction: { en: Get off and collect your bags, ko: 내려서 짐을 찾으세요 }
+      instruction: *get-off-collect
       checks:
-        - { en: Check your seat before the bus leaves, ko: 두고 내린 물건이 없는지 확인하세요 }
+        - *check-seat-before
       phrase: unload-bag
       minutes: [1, 3]
 

@@ -60,21 +60,6 @@ sasang-change:
       payment: busan-metro
       chargesFare: true
 
-busan-metro-exit:
-  steps:
-    exit:
-      type: exit
-      instruction:
-        en: Pass the gates and find your exit on the station map
-        ko: 개찰구를 나와 역 안내도에서 출구를 찾으세요
-      checks:
-        - en: Use the same ticket or card as on the way in
-          ko: 들어올 때 쓴 표나 카드를 찍으세요
-      sign: { en: Way Out, ko: 나가는 곳 }
-      phrase: way-to-address
-      minutes: [3, 5]
-      pins: [to]
-
 gimhae-limousine-boarding:
   steps:
     buy:

@@ -17,13 +17,15 @@ subway-single-ticket:
   steps:
     buy-single:
       type: buy
-      instruction:
+      instruction: &buy-single-ticket
         en: Buy a single ticket to {ticketStop}
         ko: "{ticketStop}까지 가는 1회용 교통카드를 사세요"
       checks:
-        - en: With a loaded T-money card, just tap in
+        - &loaded-t-money
+          en: With a loaded T-money card, just tap in
           ko: 충전된 티머니가 있으면 바로 찍고 들어가세요
-        - en: A {fare:single-ticket-deposit} deposit is added. Get it back at a refund machine after the exit gate
+        - &deposit-added-get
+          en: A {fare:single-ticket-deposit} deposit is added. Get it back at a refund machine after the exit gate
           ko: 보증금 {fare:single-ticket-deposit}은 도착역 개찰구 밖 환급기에서 돌려받아요
       phrase: single-ticket
       minutes: [5, 12]
@@ -34,14 +36,10 @@ cash-subway-ticket:
   steps:
     buy-single:
       type: buy
-      instruction:
-        en: Buy a single ticket to {ticketStop}
-        ko: "{ticketStop}까지 가는 1회용 교통카드를 사세요"
+      instruction: *buy-single-ticket
       checks:
-        - en: With a loaded T-money card, just tap in
-          ko: 충전된 티머니가 있으면 바로 찍고 들어가세요
-        - en: A {fare:single-ticket-deposit} deposit is added. Get it back at a refund machine after the exit gate
-          ko: 보증금 {fare:single-ticket-deposit}은 도착역 개찰구 밖 환급기에서 돌려받아요
+        - *loaded-t-money
+        - *deposit-added-get
       phrase: single-ticket
       minutes: [5, 12]
       payment: cash-subway-ticket
@@ -65,7 +63,8 @@ change:
       type: transfer
       instruction: { en: "Change to {line}", ko: "{line|으로/로} 갈아타세요" }
       checks:
-        - en: At a transfer gate, tap the same card. Do not use an exit gate
+        - &transfer-gate-tap
+          en: At a transfer gate, tap the same card. Do not use an exit gate
           ko: 환승 개찰구에서는 같은 카드를 찍으세요. 출구 개찰구로 나가면 안 돼요
       sign: { en: "Transfer to {line}", ko: "{line} 갈아타는 곳" }
       phrase: change-to
@@ -87,12 +86,12 @@ seoul-station-change:
         - { en: Tap the same card at the transfer gate, ko: 환승 개찰구에 같은 카드를 찍으세요 }
         - en: The exit gate on B3 ends your trip and costs a new fare
           ko: 지하 3층 출구 개찰구로 나가면 요금을 새로 내야 해요
-      sign: { en: "Transfer to Line 1, Line 4", ko: 1·4호선 갈아타는 곳 }
+      sign: &transfer-line-1 { en: "Transfer to Line 1, Line 4", ko: 1·4호선 갈아타는 곳 }
       phrase: change-to
       minutes: [10, 18]
       floors: [B7, B3]
       pins: [from]
-  stepFreeNote:
+  stepFreeNote: &seoul-station-elevators
     en: "Seoul Station: elevators to Lines 1 and 4."
     ko: "서울역: 1·4호선까지 엘리베이터 있음."
   sources: [horang-transit-guide]
@@ -113,14 +112,11 @@ express-to-subway:
       floors: [B7, B3]
     buy-after-express:
       type: buy
-      instruction:
-        en: Buy a single ticket to {ticketStop}
-        ko: "{ticketStop}까지 가는 1회용 교통카드를 사세요"
+      instruction: *buy-single-ticket
       checks:
         - en: The machines are on B3. Skip this if you have a loaded T-money card
           ko: 발매기는 지하 3층에 있어요. 충전된 티머니가 있으면 건너뛰세요
-        - en: A {fare:single-ticket-deposit} deposit is added. Get it back at a refund machine after the exit gate
-          ko: 보증금 {fare:single-ticket-deposit}은 도착역 개찰구 밖 환급기에서 돌려받아요
+        - *deposit-added-get
       phrase: single-ticket
       minutes: [2, 5]
       payment: arex-single-ticket
@@ -132,16 +128,14 @@ express-to-subway:
         en: Tap in and take the passage to {line}
         ko: 카드를 찍고 {line} 환승 통로로 가세요
       checks:
-        - en: If one gate refuses your card, try the gate of the other color
-          ko: 개찰구가 열리지 않으면 다른 색 개찰구에 찍어 보세요
-      sign: { en: "Transfer to Line 1, Line 4", ko: 1·4호선 갈아타는 곳 }
+        - en: "Travelers report: T-money at the orange gate, a single ticket at the blue one"
+          ko: 티머니는 주황색, 1회용 카드는 파란색 개찰구에서 된다는 후기가 있어요
+      sign: *transfer-line-1
       phrase: change-to
       minutes: [7, 13]
       pins: [from]
-  stepFreeNote:
-    en: "Seoul Station: elevators to Lines 1 and 4."
-    ko: "서울역: 1·4호선까지 엘리베이터 있음."
-  sources: [horang-transit-guide]
+  stepFreeNote: *seoul-station-elevators
+  sources: [horang-transit-guide, oneload-traveler-reports]
 
 gongdeok-change:
   steps:
@@ -152,8 +146,7 @@ gongdeok-change:
       checks:
         - en: The passage starts by car 6 and is about 270 m long
           ko: 환승 통로는 6호차 쪽에 있고 약 270m예요
-        - en: At a transfer gate, tap the same card. Do not use an exit gate
-          ko: 환승 개찰구에서는 같은 카드를 찍으세요. 출구 개찰구로 나가면 안 돼요
+        - *transfer-gate-tap
       sign: { en: "Transfer to {line}", ko: "{line} 갈아타는 곳" }
       phrase: change-to
       minutes: [7, 16]
@@ -194,6 +187,21 @@ station-exit:
       minutes: [4, 10]
       pins: [exit, to]
       pinLabel: { en: "Exit {exit}", ko: "{exit}번 출구" }
+
+any-exit:
+  steps:
+    exit:
+      type: exit
+      instruction:
+        en: Pass the gates and find your exit on the station map
+        ko: 개찰구를 나와 역 안내도에서 출구를 찾으세요
+      checks:
+        - en: Use the same ticket or card as on the way in
+          ko: 들어올 때 쓴 표나 카드를 찍으세요
+      sign: { en: Way Out, ko: 나가는 곳 }
+      phrase: way-to-address
+      minutes: [3, 5]
+      pins: [to]
 
 express-exit:
   steps:

@@ -48,24 +48,6 @@ pus-taxi-stand:
       pinLabel: { en: "Taxi stand, opposite Gate 3", ko: "택시 승강장, 3번 게이트 맞은편" }
   sources: [go2busan-late-arrival]
 
-international-taxi-desk:
-  steps:
-    reserve:
-      type: reserve
-      scope: line
-      instruction:
-        en: Book a car at the International Taxi desk
-        ko: 인터내셔널 택시 데스크에서 차를 예약하세요
-      checks:
-        - en: The fare is flat by district. Ask for the total, above all at night
-          ko: 구역별 정액 요금이에요. 특히 밤에는 총액을 물어보세요
-        - { en: Online booking needs a day of notice, ko: 온라인 예약은 하루 전에 해야 해요 }
-      phrase: taxi-desk
-      minutes: [5, 15]
-      bookingSource: international-taxi-booking
-      pins: [hub]
-  sources: [seoul-taxi-fares]
-
 metered-taxi:
   steps:
     ride:
@@ -88,29 +70,4 @@ metered-taxi:
       phrase: taxi-pay
       minutes: [1, 3]
       payment: taxi
-      chargesFare: true
-
-flat-fare-taxi:
-  steps:
-    ride:
-      type: ride
-      instruction:
-        en: Show the driver your address and ride to {area}
-        ko: 기사님께 주소를 보여 주고 {area}까지 가세요
-      checks:
-        - { en: Confirm the flat fare before you leave, ko: 출발 전에 정액 요금을 확인하세요 }
-      phrase: taxi-to
-      pins: [from, to]
-    pay:
-      type: exit
-      scope: line
-      instruction:
-        en: Pay the flat fare and take the receipt
-        ko: 정액 요금을 내고 영수증을 받으세요
-      checks:
-        - en: The toll is included. A large car costs more
-          ko: 통행료는 포함이고, 대형 차량은 더 비싸요
-      phrase: taxi-pay
-      minutes: [1, 3]
-      payment: international-taxi
       chargesFare: true

@@ -4,11 +4,11 @@ train-reservation:
   steps:
     reserve:
       type: reserve
-      instruction:
+      instruction: &reserve-seat-from
         en: Reserve a seat from {from} to {to}
         ko: "{from}에서 {to}까지 좌석을 예매하세요"
       checks:
-        - en: Pick a train that leaves in 2½ hours or more
+        - en: Pick a train at least 2½ hours from now
           ko: 지금부터 2시간 30분 이후 열차를 고르세요
         - en: "Check the departure station: results mix Seoul, Yongsan and Suseo"
           ko: 서울·용산·수서가 섞여 나오니 출발역을 확인하세요
@@ -22,13 +22,14 @@ city-train-reservation:
   steps:
     reserve:
       type: reserve
-      instruction:
-        en: Reserve a seat from {from} to {to}
-        ko: "{from}에서 {to}까지 좌석을 예매하세요"
+      instruction: *reserve-seat-from
       checks:
-        - en: Pick a train that leaves in 1½ hours or more
+        - en: Pick a train at least 1½ hours from now
           ko: 지금부터 1시간 30분 이후 열차를 고르세요
-        - { en: "The ticket must start at {from}", ko: "출발역이 {from}인지 확인하세요" }
+        - &ticket-must-start {
+            en: "The ticket must start at {from}",
+            ko: "출발역이 {from}인지 확인하세요",
+          }
       phrase: train-ticket
       minutes: [3, 5]
       payment: korail-online
@@ -45,7 +46,7 @@ train-counter:
       checks:
         - en: If seats are sold out, ask for a standing ticket
           ko: 좌석이 매진이면 입석이 있는지 물어보세요
-        - { en: "The ticket must start at {from}", ko: "출발역이 {from}인지 확인하세요" }
+        - *ticket-must-start
       sign: { en: Tickets, ko: 표사는 곳 }
       phrase: train-ticket
       minutes: [5, 10]
@@ -133,7 +134,7 @@ train:
     exit:
       type: exit
       instruction:
-        en: Get off at {to} and follow Way Out
+        en: Get off at {to} and follow the exit signs
         ko: "{to}에서 내려 나가는 곳으로 가세요"
       checks:
         - en: Take your bags from the racks between the cars

@@ -1,7 +1,7 @@
 # Positions: national-bus-stop-positions and osm-express-bus-terminal.
 
 terminal-gyeongbu:
-  name: { en: Seoul Express Bus Terminal, ko: 서울고속버스터미널 경부선 }
+  name: { en: Seoul Express Bus Terminal, ko: 고속터미널(경부선) }
   kind: bus_terminal
   position: [37.50542, 127.0062]
   hub: express-bus-terminal

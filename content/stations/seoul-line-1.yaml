@@ -72,3 +72,59 @@ seoul-1-sindorim:
 seoul-1-guro:
   name: { en: Guro, ko: 구로 }
   position: [37.50318, 126.88204]
+
+seoul-1-gasan-digital-complex:
+  name: { en: Gasan Digital Complex, ko: 가산디지털단지 }
+  position: [37.48157, 126.88263]
+
+seoul-1-doksan:
+  name: { en: Doksan, ko: 독산 }
+  position: [37.46599, 126.88951]
+
+seoul-1-geumcheon-gu-office:
+  name: { en: Geumcheon-Gu Office, ko: 금천구청 }
+  position: [37.45576, 126.89434]
+
+seoul-1-seoksu:
+  name: { en: Seoksu, ko: 석수 }
+  position: [37.43516, 126.90223]
+
+seoul-1-gwanak:
+  name: { en: Gwanak, ko: 관악 }
+  position: [37.41958, 126.90848]
+
+seoul-1-anyang:
+  name: { en: Anyang, ko: 안양 }
+  position: [37.40193, 126.92265]
+
+seoul-1-myeonghak:
+  name: { en: Myeonghak, ko: 명학 }
+  position: [37.38444, 126.93558]
+
+seoul-1-geumjeong:
+  name: { en: Geumjeong, ko: 금정 }
+  position: [37.37196, 126.94341]
+
+seoul-1-gunpo:
+  name: { en: Gunpo, ko: 군포 }
+  position: [37.35373, 126.94852]
+
+seoul-1-dangjeong:
+  name: { en: Dangjeong, ko: 당정 }
+  position: [37.34338, 126.94839]
+
+seoul-1-uiwang:
+  name: { en: Uiwang, ko: 의왕 }
+  position: [37.32065, 126.9481]
+
+seoul-1-sungkyunkwan-univ:
+  name: { en: Sungkyunkwan Univ., ko: 성균관대 }
+  position: [37.30034, 126.97086]
+
+seoul-1-hwaseo:
+  name: { en: Hwaseo, ko: 화서 }
+  position: [37.28399, 126.98958]
+
+seoul-1-suwon:
+  name: { en: Suwon, ko: 수원 }
+  position: [37.26616, 126.99982]

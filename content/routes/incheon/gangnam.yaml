@@ -32,11 +32,3 @@
   segments:
     - { use: icn-taxi-stand }
     - { use: metered-taxi, leg: taxi-gangnam }
-
-"{hub}-gangnam-international-taxi":
-  hubs: [icn-t1, icn-t2]
-  area: gangnam
-  segments:
-    - { use: international-taxi-desk }
-    - { use: icn-taxi-stand }
-    - { use: flat-fare-taxi, leg: international-taxi-gangnam }

@@ -30,11 +30,3 @@
   segments:
     - { use: icn-taxi-stand }
     - { use: metered-taxi, leg: taxi-hongdae }
-
-"{hub}-hongdae-international-taxi":
-  hubs: [icn-t1, icn-t2]
-  area: hongdae
-  segments:
-    - { use: international-taxi-desk }
-    - { use: icn-taxi-stand }
-    - { use: flat-fare-taxi, leg: international-taxi-hongdae }

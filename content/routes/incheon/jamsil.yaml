@@ -34,11 +34,3 @@
   segments:
     - { use: icn-taxi-stand }
     - { use: metered-taxi, leg: taxi-jamsil }
-
-"{hub}-jamsil-international-taxi":
-  hubs: [icn-t1, icn-t2]
-  area: jamsil
-  segments:
-    - { use: international-taxi-desk }
-    - { use: icn-taxi-stand }
-    - { use: flat-fare-taxi, leg: international-taxi-jamsil }

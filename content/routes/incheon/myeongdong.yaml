@@ -42,11 +42,3 @@
   segments:
     - { use: icn-taxi-stand }
     - { use: metered-taxi, leg: taxi-myeongdong }
-
-"{hub}-myeongdong-international-taxi":
-  hubs: [icn-t1, icn-t2]
-  area: myeongdong
-  segments:
-    - { use: international-taxi-desk }
-    - { use: icn-taxi-stand }
-    - { use: flat-fare-taxi, leg: international-taxi-myeongdong }

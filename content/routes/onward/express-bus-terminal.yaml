@@ -1,7 +1,7 @@
 express-bus-terminal-busan-suseo-ktx:
   hubs: [express-bus-terminal]
   area: busan
-  title: { en: Subway and KTX from Suseo, ko: 지하철 + 수서발 KTX }
+  title: &subway-ktx-from { en: Subway and KTX from Suseo, ko: 지하철 + 수서발 KTX }
   segments:
     - { use: city-train-reservation, leg: ktx-suseo-busan }
     - { use: walk-to-subway }
@@ -10,22 +10,10 @@ express-bus-terminal-busan-suseo-ktx:
     - { use: subway-to-train-hall }
     - { use: train, leg: ktx-suseo-busan }
 
-express-bus-terminal-daegu-suseo-ktx:
-  hubs: [express-bus-terminal]
-  area: daegu
-  title: { en: Subway and KTX from Suseo, ko: 지하철 + 수서발 KTX }
-  segments:
-    - { use: city-train-reservation, leg: ktx-suseo-daegu }
-    - { use: walk-to-subway }
-    - { use: subway-single-ticket, fare: subway-up-to-15-km }
-    - { use: subway-train, leg: line-3-bus-terminal-suseo }
-    - { use: subway-to-train-hall }
-    - { use: train, leg: ktx-suseo-daegu }
-
 express-bus-terminal-jeonju-suseo-ktx:
   hubs: [express-bus-terminal]
   area: jeonju
-  title: { en: Subway and KTX from Suseo, ko: 지하철 + 수서발 KTX }
+  title: *subway-ktx-from
   segments:
     - { use: city-train-reservation, leg: ktx-suseo-jeonju }
     - { use: walk-to-subway }

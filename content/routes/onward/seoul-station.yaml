@@ -89,6 +89,20 @@ seoul-station-gyeongju-express-bus:
     - { use: express-bus-boarding }
     - { use: intercity-bus, leg: express-bus-gyeongju }
 
+seoul-station-gwangju-express-bus:
+  hubs: [seoul-station]
+  area: gwangju
+  title: { en: Subway and express bus, ko: 지하철 + 고속버스 }
+  segments:
+    - { use: walk-to-subway }
+    - { use: subway-single-ticket, fare: subway-up-to-15-km, ticketStop: seoul-3-bus-terminal }
+    - { use: subway-train, leg: line-4-seoul-chungmuro }
+    - { use: change }
+    - { use: subway-train, leg: line-3-chungmuro-bus-terminal }
+    - { use: to-central-city }
+    - { use: express-bus-boarding }
+    - { use: intercity-bus, leg: express-bus-gwangju }
+
 seoul-station-gangneung-express-bus:
   hubs: [seoul-station]
   area: gangneung
@@ -102,6 +116,20 @@ seoul-station-gangneung-express-bus:
     - { use: to-gyeongbu-hall }
     - { use: express-bus-boarding }
     - { use: intercity-bus, leg: express-bus-gangneung }
+
+seoul-station-chuncheon-express-bus:
+  hubs: [seoul-station]
+  area: chuncheon
+  title: { en: Subway and express bus, ko: 지하철 + 고속버스 }
+  segments:
+    - { use: walk-to-subway }
+    - { use: subway-single-ticket, fare: subway-up-to-15-km, ticketStop: seoul-3-bus-terminal }
+    - { use: subway-train, leg: line-4-seoul-chungmuro }
+    - { use: change }
+    - { use: subway-train, leg: line-3-chungmuro-bus-terminal }
+    - { use: to-gyeongbu-hall }
+    - { use: express-bus-boarding }
+    - { use: intercity-bus, leg: express-bus-chuncheon }
 
 seoul-station-pyeongtaek-express-bus:
   hubs: [seoul-station]
@@ -117,6 +145,15 @@ seoul-station-pyeongtaek-express-bus:
     - { use: express-bus-boarding }
     - { use: intercity-bus, leg: express-bus-pyeongtaek }
 
+seoul-station-suwon-line-1:
+  hubs: [seoul-station]
+  area: suwon
+  segments:
+    - { use: walk-to-subway }
+    - { use: subway-single-ticket, fare: subway-seoul-suwon }
+    - { use: subway-train, leg: line-1-seoul-suwon }
+    - { use: any-exit }
+
 seoul-station-busan-suseo-ktx:
   hubs: [seoul-station]
   area: busan
@@ -130,20 +167,6 @@ seoul-station-busan-suseo-ktx:
     - { use: subway-train, leg: line-3-chungmuro-suseo }
     - { use: subway-to-train-hall }
     - { use: train, leg: ktx-suseo-busan }
-
-seoul-station-daegu-suseo-ktx:
-  hubs: [seoul-station]
-  area: daegu
-  title: { en: Subway and KTX from Suseo, ko: 지하철 + 수서발 KTX }
-  segments:
-    - { use: city-train-reservation, leg: ktx-suseo-daegu }
-    - { use: walk-to-subway }
-    - { use: subway-single-ticket, fare: subway-15-to-30-km, ticketStop: seoul-3-suseo }
-    - { use: subway-train, leg: line-4-seoul-chungmuro }
-    - { use: change }
-    - { use: subway-train, leg: line-3-chungmuro-suseo }
-    - { use: subway-to-train-hall }
-    - { use: train, leg: ktx-suseo-daegu }
 
 seoul-station-myeongdong-taxi:
   hubs: [seoul-station]

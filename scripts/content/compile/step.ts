@@ -54,7 +54,7 @@ export function compileStep(planned: PlannedStep, catalog: Catalog): CompiledSte
     timeMinMin: minutes.min,
     timeMaxMin: minutes.max,
     floorChange: template.floors && { from: template.floors[0], to: template.floors[1] },
-    transitLeg: isRide ? compileTransitLeg(planned, values) : undefined,
+    transitLeg: isRide ? compileTransitLeg(planned) : undefined,
     lineId: isRide ? undefined : ride.leg.line,
     hubId: isRide ? ride.to.hub : (planned.hubId ?? ride.to.hub),
   };
@@ -96,10 +96,10 @@ function compileSign({ template: { sign } }: PlannedStep, values: StepValues): S
   };
 }
 
-function compileTransitLeg({ ride, template }: PlannedStep, values: StepValues): TransitLeg {
+/** Omits `direction`, because the platform sign on the same card states it. */
+function compileTransitLeg({ ride }: PlannedStep): TransitLeg {
   return {
     lineId: ride.leg.line,
-    direction: template.sign?.variant === "platform" ? fillText(template.sign, values) : undefined,
     stationIds: ride.stationIds,
     hasUnlistedStops: ride.line.stops ? undefined : true,
   };

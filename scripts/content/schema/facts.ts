@@ -10,7 +10,7 @@ export const ReleaseSchema = v.strictObject({
     v.regex(/^\d{4}\.\d{2}\.\d+$/, (issue) => `expected YYYY.MM.N but received ${issue.received}`),
   ),
   publishedAt: DateSchema,
-  /** Sources of the positions on the map. */
+  /** Sources that the whole bundle rests on: map positions, signs and stop names. */
   sources: v.optional(IdsSchema),
 });
 
@@ -31,7 +31,6 @@ export const SourceEntrySchema = v.strictObject({
 
 export const FareEntrySchema = v.strictObject({
   krw: RangeSchema,
-  isEstimate: v.optional(v.boolean(), false),
   sources: RequiredIdsSchema,
 });
 

@@ -1,0 +1,1 @@
+seollal: { name: { en: Seollal, ko: 설날 }, isPeakTravel: true }
