@@ -7,7 +7,7 @@ all-stop-seoul-station:
   minutes: [59, 65]
   checks:
     ride:
-      - &final-train-night
+      - &final-train-check
         en: The final train of the night ends early, at Digital Media City
         ko: 마지막 열차는 디지털미디어시티역까지만 가요
   figureSources: [nadri-airport-guide]
@@ -19,7 +19,7 @@ all-stop-gongdeok:
   minutes: [56, 62]
   checks:
     ride:
-      - *final-train-night
+      - *final-train-check
   figureSources: [seoul-metro-transfer-data]
 
 all-stop-hongik:
@@ -29,7 +29,7 @@ all-stop-hongik:
   minutes: [53, 59]
   checks:
     ride:
-      - *final-train-night
+      - *final-train-check
   figureSources: [seoul-metro-transfer-data]
 
 all-stop-gimpo:
@@ -55,7 +55,7 @@ all-stop-gmp-seoul-station:
   minutes: [21, 24]
   checks:
     ride:
-      - *final-train-night
+      - *final-train-check
   figureSources: [seoul-metro-transfer-data]
 
 all-stop-gmp-gongdeok:
@@ -67,7 +67,7 @@ all-stop-gmp-gongdeok:
   minutes: [18, 21]
   checks:
     ride:
-      - *final-train-night
+      - *final-train-check
   figureSources: [seoul-metro-transfer-data]
 
 all-stop-gmp-hongik:
@@ -79,7 +79,7 @@ all-stop-gmp-hongik:
   minutes: [15, 18]
   checks:
     ride:
-      - *final-train-night
+      - *final-train-check
   figureSources: [seoul-metro-transfer-data]
 
 arex-express:

@@ -36,7 +36,7 @@ ktx-seoul-daegu:
   hours: ["05:03", "22:58"]
   checks:
     ride:
-      - &train-may-go
+      - &brief-stop
         en: The train may go further, and it stops only briefly
         ko: 종착역이 아닐 수 있고 잠깐만 정차해요
   figureSources: [korail-timetable]
@@ -50,7 +50,7 @@ ktx-seoul-daejeon:
   hours: ["05:03", "23:28"]
   checks:
     ride:
-      - *train-may-go
+      - *brief-stop
   figureSources: [korail-timetable]
 
 ktx-gwangmyeong-daejeon:
@@ -62,7 +62,7 @@ ktx-gwangmyeong-daejeon:
   hours: ["05:22", "23:47"]
   checks:
     ride:
-      - *train-may-go
+      - *brief-stop
   figureSources: [korail-timetable]
 
 ktx-yongsan-gwangju:
@@ -74,7 +74,7 @@ ktx-yongsan-gwangju:
   hours: ["05:08", "22:23"]
   checks:
     ride:
-      - *train-may-go
+      - *brief-stop
   figureSources: [korail-timetable]
 
 ktx-gwangmyeong-gwangju:
@@ -86,7 +86,7 @@ ktx-gwangmyeong-gwangju:
   hours: ["05:25", "22:41"]
   checks:
     ride:
-      - *train-may-go
+      - *brief-stop
   figureSources: [korail-timetable]
 
 ktx-gwangmyeong-jeonju:
@@ -98,7 +98,7 @@ ktx-gwangmyeong-jeonju:
   hours: ["05:25", "22:05"]
   checks:
     ride:
-      - *train-may-go
+      - *brief-stop
   figureSources: [korail-timetable]
 
 ktx-suseo-jeonju:
@@ -110,7 +110,7 @@ ktx-suseo-jeonju:
   departures: ["06:39", "10:20", "13:09", "19:08"]
   checks:
     ride:
-      - *train-may-go
+      - *brief-stop
   figureSources: [korail-timetable]
 
 ktx-seoul-gyeongju:
@@ -122,7 +122,7 @@ ktx-seoul-gyeongju:
   hours: ["05:13", "21:33"]
   checks:
     ride:
-      - *train-may-go
+      - *brief-stop
   figureSources: [korail-timetable]
 
 ktx-seoul-gangneung:

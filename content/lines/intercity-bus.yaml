@@ -69,7 +69,7 @@ bus-daegu:
   stops: [stop-icn-t2, stop-icn-t1, terminal-dongdaegu]
   checks:
     ride:
-      - &rest-stop-ask {
+      - &rest-stop-check {
           en: "At a rest stop, ask when the bus leaves",
           ko: 휴게소에 서면 출발 시각을 확인하세요,
         }
@@ -114,7 +114,7 @@ bus-gwangju:
   stops: [stop-icn-t2, stop-icn-t1, terminal-gwangju]
   checks:
     ride:
-      - *rest-stop-ask
+      - *rest-stop-check
     buy:
       - en: Korea has two Gwangjus. The ticket must say 유·스퀘어, not 경기
         ko: 광주는 두 곳이에요. 표가 ‘경기’가 아닌 ‘유·스퀘어’인지 확인하세요
@@ -347,7 +347,7 @@ express-bus:
   color: "#7A5A32"
   checks:
     ride:
-      - *rest-stop-ask
+      - *rest-stop-check
 
 dong-seoul-bus:
   name: { en: express bus from Dong Seoul, ko: 동서울발 고속버스 }
@@ -356,4 +356,4 @@ dong-seoul-bus:
   color: "#7A5A32"
   checks:
     ride:
-      - *rest-stop-ask
+      - *rest-stop-check

@@ -17,7 +17,7 @@ taxi:
     walk:
       - en: Join the Seoul queue. Deluxe and large taxis cost more
         ko: 서울행 줄에 서세요. 모범·대형 택시는 더 비싸요
-      - &from-22-00
+      - &night-surcharge-check
         en: From 22:00 to 04:00 the meter adds a night surcharge
         ko: 22시부터 4시까지는 심야 할증이 붙어요
     exit:
@@ -38,7 +38,7 @@ seoul-taxi:
     seoul-station: { station: korail-seoul }
   checks:
     walk:
-      - *from-22-00
+      - *night-surcharge-check
   figureSources: [nadri-airport-guide]
 
 busan-taxi:

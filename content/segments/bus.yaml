@@ -74,9 +74,9 @@ airport-bus:
     exit:
       type: exit
       scope: line
-      instruction: &get-off-collect { en: Get off and collect your bags, ko: 내려서 짐을 찾으세요 }
+      instruction: &exit-instruction { en: Get off and collect your bags, ko: 내려서 짐을 찾으세요 }
       checks:
-        - &check-seat-before {
+        - &belongings-check {
             en: Check your seat before the bus leaves,
             ko: 두고 내린 물건이 없는지 확인하세요,
           }
@@ -118,9 +118,9 @@ intercity-bus:
     exit:
       type: exit
       scope: line
-      instruction: *get-off-collect
+      instruction: *exit-instruction
       checks:
-        - *check-seat-before
+        - *belongings-check
       phrase: unload-bag
       minutes: [1, 3]
 

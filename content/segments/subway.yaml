@@ -21,10 +21,10 @@ subway-single-ticket:
         en: Buy a single ticket to {ticketStop}
         ko: "{ticketStop}까지 가는 1회용 교통카드를 사세요"
       checks:
-        - &loaded-t-money
+        - &tmoney-check
           en: With a loaded T-money card, just tap in
           ko: 충전된 티머니가 있으면 바로 찍고 들어가세요
-        - &deposit-added-get
+        - &deposit-check
           en: A {fare:single-ticket-deposit} deposit is added. Get it back at a refund machine after the exit gate
           ko: 보증금 {fare:single-ticket-deposit}은 도착역 개찰구 밖 환급기에서 돌려받아요
       phrase: single-ticket
@@ -38,8 +38,8 @@ cash-subway-ticket:
       type: buy
       instruction: *buy-single-ticket
       checks:
-        - *loaded-t-money
-        - *deposit-added-get
+        - *tmoney-check
+        - *deposit-check
       phrase: single-ticket
       minutes: [5, 12]
       payment: cash-subway-ticket
@@ -116,7 +116,7 @@ express-to-subway:
       checks:
         - en: The machines are on B3. Skip this if you have a loaded T-money card
           ko: 발매기는 지하 3층에 있어요. 충전된 티머니가 있으면 건너뛰세요
-        - *deposit-added-get
+        - *deposit-check
       phrase: single-ticket
       minutes: [2, 5]
       payment: arex-single-ticket

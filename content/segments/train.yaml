@@ -4,7 +4,7 @@ train-reservation:
   steps:
     reserve:
       type: reserve
-      instruction: &reserve-seat-from
+      instruction: &reserve-instruction
         en: Reserve a seat from {from} to {to}
         ko: "{from}에서 {to}까지 좌석을 예매하세요"
       checks:
@@ -22,11 +22,11 @@ city-train-reservation:
   steps:
     reserve:
       type: reserve
-      instruction: *reserve-seat-from
+      instruction: *reserve-instruction
       checks:
         - en: Pick a train at least 1½ hours from now
           ko: 지금부터 1시간 30분 이후 열차를 고르세요
-        - &ticket-must-start {
+        - &origin-check {
             en: "The ticket must start at {from}",
             ko: "출발역이 {from}인지 확인하세요",
           }
@@ -46,7 +46,7 @@ train-counter:
       checks:
         - en: If seats are sold out, ask for a standing ticket
           ko: 좌석이 매진이면 입석이 있는지 물어보세요
-        - *ticket-must-start
+        - *origin-check
       sign: { en: Tickets, ko: 표사는 곳 }
       phrase: train-ticket
       minutes: [5, 10]

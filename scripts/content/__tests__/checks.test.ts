@@ -92,6 +92,11 @@ const ENTRY_CASES: [problemName: string, edit: Edit, expectedMessage: string][] 
     'prices.yaml:1: "bus": unknown collection "prices"',
   ],
   [
+    "an empty file",
+    ["guides/rail.yaml", "", ""],
+    "guides/rail.yaml:1: expected a map from ids to entries",
+  ],
+  [
     "a file that is not a map",
     ["fares/rail.yaml", "", "- 900"],
     "fares/rail.yaml:1: expected a map from ids to entries",

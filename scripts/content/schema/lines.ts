@@ -63,7 +63,7 @@ export const LineEntrySchema = v.strictObject({
   runsAllDay: v.optional(v.boolean(), false),
   /** By hub id. */
   boarding: v.optional(v.record(v.string(), BoardingSchema), {}),
-  /** Every stop in order. Absent when the stops vary by departure or are unknown. */
+  /** Consecutive stops in order. Absent when the stops vary by departure or are unknown. */
   stops: v.optional(IdsSchema),
   isLoop: v.optional(v.boolean(), false),
   isOnMap: v.optional(v.boolean(), false),
