@@ -10,14 +10,14 @@ export const lodging = {
     message: "Save where you are staying, and show it to a driver in large Korean text.",
   },
   noHangul: {
-    short: "Drivers need the Korean address. Tap Edit to add it.",
+    short: "Drivers need the Korean address. Copy it from your booking or Naver Map.",
     title: "Drivers need the Korean address",
     message:
       "Look for the address in the local language in your booking, ask your host, or copy it from Naver Map or Kakao Map. You can save this one until then.",
   },
   form: {
     heading: "Where are you staying?",
-    introduction: "Paste it from your booking. It never leaves this phone.",
+    introduction: "Paste it from your booking. Iriro never sends it anywhere.",
     name: { label: "Name (optional)", placeholder: "Hotel or guesthouse" },
     address: { label: "Address in Korean", placeholder: "Type or paste the address" },
     phoneNumber: { label: "Phone number (optional)", placeholder: "Front desk or host" },

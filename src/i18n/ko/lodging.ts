@@ -12,14 +12,14 @@ export const lodging: typeof english = {
     message: "머무는 곳을 저장하면 기사님께 큰 한국어 글자로 보여 줄 수 있어요.",
   },
   noHangul: {
-    short: "기사님께는 한글 주소가 필요해요. 수정을 눌러 추가하세요.",
+    short: "기사님께는 한글 주소가 필요해요. 예약 내역이나 네이버 지도에서 복사하세요.",
     title: "기사님께는 한글 주소가 필요해요",
     message:
       "예약 내역에서 현지어 주소를 찾거나, 숙소에 물어보거나, 네이버 지도나 카카오맵에서 복사하세요. 그때까지는 이 주소를 저장해 둘 수 있어요.",
   },
   form: {
     heading: "어디에서 머무나요?",
-    introduction: "예약 내역에서 붙여 넣으세요. 이 휴대폰에만 저장돼요.",
+    introduction: "예약 내역에서 붙여 넣으세요. 어디에도 전송하지 않아요.",
     name: { label: "숙소 이름 (선택)", placeholder: "호텔 또는 게스트하우스" },
     address: { label: "한글 주소", placeholder: "주소를 입력하거나 붙여 넣으세요" },
     phoneNumber: { label: "전화번호 (선택)", placeholder: "프런트 또는 호스트" },

@@ -3,7 +3,7 @@ import type { phrases as english } from "../en/phrases";
 export const phrases: typeof english = {
   title: "회화",
   subtitle: "문장을 눌러 화면을 보여 주세요. 오프라인에서도 돼요.",
-  filter: "표, 택시, 화장실…",
+  filter: "문장 검색",
   noMatch: {
     title: "맞는 문장이 아직 없어요",
     message: "쉬운 단어 하나로 찾아보거나, 직원에게 관광통역안내전화 연결을 부탁해 보세요.",
@@ -14,11 +14,13 @@ export const phrases: typeof english = {
   showPortrait: "세로로 보기",
   speak: "들려주기",
   otherPhrases: "다른 문장",
-  answers: { prompt: "답을 눌러 주세요", title: "받은 답변", dismiss: "다시 묻기" },
-  sections: {
-    currentStep: "이 단계",
-    journey: "이 여정",
-    lodging: "내 숙소",
+  answers: { prompt: "답을 눌러 주세요", title: "받은 답변", dismiss: "질문으로 돌아가기" },
+  currentStep: "이 단계",
+  otherSteps: "이 여정",
+  bySituation: "상황별",
+  showMore: "더 보기",
+  situations: {
+    all: "전체",
     basics: "기본 표현",
     directions: "길 찾기",
     tickets: "승차권",

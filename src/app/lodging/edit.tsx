@@ -1,0 +1,1 @@
+export { LodgingFormScreen as default } from "@/features/lodging/components/LodgingFormScreen";

@@ -1,0 +1,1 @@
+export { LodgingScreen as default } from "@/features/lodging/components/LodgingScreen";

@@ -1,0 +1,44 @@
+import { estimateWidthEm } from "./text-width";
+
+/** 17 Hangul syllables. Anything wider is not a word but text that was typed without spaces. */
+const MAX_WORD_WIDTH_EM = 15;
+const SPACE_WIDTH_EM = estimateWidthEm(" ");
+
+interface MeasuredText {
+  text: string;
+  widthEm: number;
+}
+
+/** Text that is never split across lines. */
+export interface TextSegment extends MeasuredText {
+  isWordStart: boolean;
+}
+
+/** Splits `text` into words, and a word wider than MAX_WORD_WIDTH_EM into characters. */
+export function splitIntoSegments(text: string): TextSegment[] {
+  const words = text.match(/\S+/g) ?? [];
+  return words.flatMap((word) => {
+    const parts = estimateWidthEm(word) > MAX_WORD_WIDTH_EM ? Array.from(word) : [word];
+    return parts.map((part, index) => ({
+      text: part,
+      widthEm: estimateWidthEm(part),
+      isWordStart: index === 0,
+    }));
+  });
+}
+
+/** Fills lines greedily. A segment wider than `maxWidthEm` overflows on a line of its own. */
+export function wrapSegments(segments: TextSegment[], maxWidthEm: number): MeasuredText[] {
+  const lines: MeasuredText[] = [];
+  for (const { text, widthEm, isWordStart } of segments) {
+    const lastLine = lines.at(-1);
+    const addedWidthEm = isWordStart ? SPACE_WIDTH_EM + widthEm : widthEm;
+    if (lastLine && lastLine.widthEm + addedWidthEm <= maxWidthEm) {
+      lastLine.text += isWordStart ? ` ${text}` : text;
+      lastLine.widthEm += addedWidthEm;
+    } else {
+      lines.push({ text, widthEm });
+    }
+  }
+  return lines;
+}
