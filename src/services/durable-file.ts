@@ -1,10 +1,16 @@
 import type { FileStorage } from "./file-storage";
 
+// A write passes through three names. NAME.tmp may be truncated and is never read. NAME.pending
+// is complete and newer than NAME, and is the only copy after an interrupted move.
+
 /** Replaces `fileName` so that an interruption at any point leaves the old or the new text. */
 export function writeDurableFile(fileStorage: FileStorage, fileName: string, text: string): void {
-  completeInterruptedMove(fileStorage, fileName);
-  fileStorage.writeText(getTemporaryName(fileName), text);
-  fileStorage.moveFile(getTemporaryName(fileName), fileName);
+  const temporaryName = `${fileName}.tmp`;
+
+  commitPendingFile(fileStorage, fileName);
+  fileStorage.writeText(temporaryName, text);
+  fileStorage.moveFile(temporaryName, getPendingName(fileName));
+  commitPendingFile(fileStorage, fileName);
 }
 
 /** Reads a file written by `writeDurableFile`. Resolves to null if there is none. */
@@ -12,22 +18,25 @@ export async function readDurableFile(
   fileStorage: FileStorage,
   fileName: string,
 ): Promise<string | null> {
-  const storedName = findDurableFile(fileStorage, fileName);
+  const storedName = [getPendingName(fileName), fileName].find((name) => fileStorage.hasFile(name));
   return storedName === undefined ? null : fileStorage.readText(storedName);
 }
 
-/** Returns the name under which the text is stored: the temporary one after an interrupted move. */
-export function findDurableFile(fileStorage: FileStorage, fileName: string): string | undefined {
-  return [fileName, getTemporaryName(fileName)].find((name) => fileStorage.hasFile(name));
+/** Moves the text that `readDurableFile` would return, if any, to `targetName`. */
+export function moveDurableFile(
+  fileStorage: FileStorage,
+  fileName: string,
+  targetName: string,
+): void {
+  commitPendingFile(fileStorage, fileName);
+  if (fileStorage.hasFile(fileName)) fileStorage.moveFile(fileName, targetName);
 }
 
-// After an interrupted move the temporary file is the only copy, so it must not be truncated.
-function completeInterruptedMove(fileStorage: FileStorage, fileName: string): void {
-  if (findDurableFile(fileStorage, fileName) === getTemporaryName(fileName)) {
-    fileStorage.moveFile(getTemporaryName(fileName), fileName);
-  }
+function commitPendingFile(fileStorage: FileStorage, fileName: string): void {
+  const pendingName = getPendingName(fileName);
+  if (fileStorage.hasFile(pendingName)) fileStorage.moveFile(pendingName, fileName);
 }
 
-function getTemporaryName(fileName: string): string {
-  return `${fileName}.tmp`;
+function getPendingName(fileName: string): string {
+  return `${fileName}.pending`;
 }

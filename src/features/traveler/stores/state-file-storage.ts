@@ -6,7 +6,7 @@ import {
   TravelerStateSchema,
   type TravelerState,
 } from "@/features/traveler/lib/traveler-state";
-import { findDurableFile, readDurableFile, writeDurableFile } from "@/services/durable-file";
+import { moveDurableFile, readDurableFile, writeDurableFile } from "@/services/durable-file";
 import type { Services } from "@/services/services";
 
 const StateFileSchema = v.object({
@@ -29,10 +29,7 @@ export function createStateFileStorage(
   let hasUnreadableFile = false;
 
   function preserveUnreadableFile(fileName: string): void {
-    const storedName = findDurableFile(fileStorage, fileName);
-    if (storedName !== undefined) {
-      fileStorage.moveFile(storedName, `${fileName}.unreadable-${cryptoProvider.createUuid()}`);
-    }
+    moveDurableFile(fileStorage, fileName, `${fileName}.unreadable-${cryptoProvider.createUuid()}`);
     hasUnreadableFile = false;
   }
 

@@ -1,0 +1,8 @@
+/** A promise that the test resolves. `Promise.withResolvers` is absent from Node 20. */
+export function createDeferred<Value = void>() {
+  let resolve: (value: Value) => void = () => undefined;
+  const promise = new Promise<Value>((resolvePromise) => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
