@@ -15,14 +15,22 @@ export function createBundleClient({ timeoutMs, maxBytes }: DownloadLimits): Bun
       const controller = new AbortController();
       const timeoutId = setTimeout(() => controller.abort(), timeoutMs);
       try {
-        const response = await axios.get<string>(url, {
-          responseType: "text",
+        const { data: body } = await axios.get<ArrayBuffer>(url, {
+          // With "text", Android reports `loaded` as 0 for the whole download, and iOS decodes
+          // each chunk separately, with a byte count that does not allow for a BOM.
+          responseType: "arraybuffer",
+          withCredentials: false,
           signal: controller.signal,
           onDownloadProgress({ loaded, total = 0 }) {
             if (Math.max(loaded, total) > maxBytes) controller.abort();
           },
         });
-        return response.data;
+        // Progress events may count compressed bytes.
+        if (body.byteLength > maxBytes) {
+          throw new Error(`body length (${body.byteLength}) exceeds maxBytes (${maxBytes})`);
+        }
+        // TextDecoder removes a leading BOM, which JSON.parse would reject.
+        return new TextDecoder().decode(body);
       } finally {
         clearTimeout(timeoutId);
       }

@@ -5,11 +5,14 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ContentStoreContext } from "@/features/content/stores/content-store";
 import { useStartup } from "@/features/shell/hooks/use-startup";
 import { TravelerStoreContext } from "@/features/traveler/stores/traveler-store";
+import { useServices } from "@/services/services-context";
 
+import { ContentUpdater } from "./ContentUpdater";
 import { StackNavigator } from "./StackNavigator";
 
 /** Renders no screen until the saved state and the content are loaded; the splash screen covers it. */
 export function AppShell(): ReactNode {
+  const { contentBundleUrl } = useServices().appConfig;
   const stores = useStartup();
   if (!stores) return null;
 
@@ -21,6 +24,7 @@ export function AppShell(): ReactNode {
           <StackNavigator />
         </GestureHandlerRootView>
       </TravelerStoreContext>
+      {contentBundleUrl !== null && <ContentUpdater url={contentBundleUrl} />}
     </ContentStoreContext>
   );
 }

@@ -21,8 +21,11 @@ export async function loadAppStores(services: Services): Promise<AppStores> {
     // If a font fails to load, text falls back to the system font.
     services.fontLoader.loadFonts().catch(() => undefined),
   ]);
+  const contentStore = createStore(() => content);
+
   reconcileActiveJourney(travelerStore, content);
-  return { travelerStore, contentStore: createStore(() => content) };
+  contentStore.subscribe((newContent) => reconcileActiveJourney(travelerStore, newContent));
+  return { travelerStore, contentStore };
 }
 
 function bindLanguage(travelerStore: TravelerStore): TravelerStore {
