@@ -1,0 +1,69 @@
+import {
+  control,
+  latLngBounds,
+  map as createLeafletMap,
+  type FitBoundsOptions,
+  type Map as LeafletMap,
+} from "leaflet";
+
+import type { Coordinate } from "@/features/content/schema";
+import { FIT_PADDING } from "@/features/map/lib/control-layout";
+import type { Viewport } from "@/features/map/lib/viewport";
+
+/** South Korea, with enough sea around it to center any coast. */
+const PAN_LIMITS = latLngBounds([31.5, 123], [40.5, 133]);
+
+const MIN_ZOOM = 5;
+/** The 200 m ring then spans the width of a phone. */
+const MAX_FIT_ZOOM = 16.75;
+/** The largest share of the map's width or height that the padding of one edge takes. */
+const MAX_PADDING_RATIO = 0.35;
+
+export function createMap(elementId: string): LeafletMap {
+  const isAnimated = !window.matchMedia("(prefers-reduced-motion: reduce)").matches;
+  const map = createLeafletMap(elementId, {
+    center: PAN_LIMITS.getCenter(),
+    zoom: MIN_ZOOM,
+    minZoom: MIN_ZOOM,
+    maxZoom: 19,
+    zoomSnap: 0,
+    maxBounds: PAN_LIMITS,
+    maxBoundsViscosity: 1,
+    zoomAnimation: isAnimated,
+    inertia: isAnimated,
+    // The app draws these natively, where they follow the system text size.
+    attributionControl: false,
+    zoomControl: false,
+    keyboard: false,
+  });
+  control.scale({ position: "topleft", imperial: false, maxWidth: 84 }).addTo(map);
+  return map;
+}
+
+export function fitView(map: LeafletMap, coordinates: Coordinate[]): void {
+  const { x: width, y: height } = map.getSize();
+  // An Android WebView has no size until its first layout, which then fires `resize`.
+  if (coordinates.length === 0 || width === 0 || height === 0) return;
+
+  const options = { ...getPadding(map), maxZoom: MAX_FIT_ZOOM, animate: false };
+  map.fitBounds(latLngBounds(coordinates), options);
+}
+
+export function revealCoordinate(map: LeafletMap, coordinate: Coordinate): void {
+  map.panInside(coordinate, { ...getPadding(map), animate: map.options.zoomAnimation });
+}
+
+export function getViewport(map: LeafletMap): Viewport {
+  const { x, y } = map.getPixelBounds().getTopLeft();
+  const { x: width, y: height } = map.getSize();
+  return { x, y, width, height, zoom: map.getZoom() };
+}
+
+function getPadding(map: LeafletMap): FitBoundsOptions {
+  const limit = map.getSize().multiplyBy(MAX_PADDING_RATIO);
+  const side = Math.min(FIT_PADDING.side, limit.x);
+  return {
+    paddingTopLeft: [side, Math.min(FIT_PADDING.top, limit.y)],
+    paddingBottomRight: [side, Math.min(FIT_PADDING.bottom, limit.y)],
+  };
+}
