@@ -6,6 +6,7 @@ import { createDeviceServices } from "@/services/device/create-device-services";
 import type { Services } from "@/services/services";
 import { createMemoryUsageSink } from "@dev/fakes/memory-usage-sink";
 
+import { IframeHtmlView } from "./IframeHtmlView";
 import { localFileStorage } from "./local-file-storage";
 
 const assetReader: AssetReader = {
@@ -22,6 +23,7 @@ export function createBrowserServices(): Services {
     assetReader,
     dialer: { dialNumber: async () => false },
     fileStorage: localFileStorage,
+    HtmlView: IframeHtmlView,
     screenReader: { moveFocus: () => undefined },
     usageSink: createMemoryUsageSink(),
   };

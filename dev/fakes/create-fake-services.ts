@@ -2,7 +2,9 @@ import { createHash, randomUUID } from "node:crypto";
 
 import type { Services } from "@/services/services";
 
+import { createFakeAssetReader } from "./fake-asset-reader";
 import { createFakeClock, type FakeClock } from "./fake-clock";
+import { createFakeLocationProvider } from "./fake-location-provider";
 import { createFakeNetworkMonitor } from "./fake-network-monitor";
 import { createMemoryFileStorage, type MemoryFileStorage } from "./memory-file-storage";
 import { createMemoryUsageSink, type MemoryUsageSink } from "./memory-usage-sink";
@@ -15,11 +17,14 @@ export interface FakeServices extends Services {
 
 function doNothing(): void {}
 
-/** An English-language phone that is online, can call, has no Korean voice and ships `bundle`. */
+/**
+ * An English-language phone that is online, can call, has no Korean voice and denies location.
+ * It ships `bundle` and no map assets.
+ */
 export function createFakeServices(bundle: object): FakeServices {
   return {
     appConfig: { appVersion: "1.0.0", contentBundleUrl: null },
-    assetReader: { readText: async () => JSON.stringify(bundle) },
+    assetReader: createFakeAssetReader({ contentBundle: JSON.stringify(bundle) }),
     bundleClient: {
       downloadBundle: (url) => Promise.reject(new Error(`no fake response for url "${url}"`)),
     },
@@ -33,8 +38,10 @@ export function createFakeServices(bundle: object): FakeServices {
     fileStorage: createMemoryFileStorage(),
     fontLoader: { loadFonts: async () => undefined },
     haptics: { playImpact: doNothing, playSuccess: doNothing },
+    HtmlView: () => null,
     linkOpener: { openLink: async () => true },
     localeProvider: { getLanguageCode: () => "en" },
+    locationProvider: createFakeLocationProvider("denied"),
     networkMonitor: createFakeNetworkMonitor({ isOffline: false }),
     screenReader: { moveFocus: doNothing },
     speechPlayer: {

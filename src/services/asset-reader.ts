@@ -1,4 +1,4 @@
-export type AssetName = "contentBundle";
+export type AssetName = "contentBundle" | "mapPage" | "mapTiles";
 
 /** Reads the files that ship inside the app. */
 export interface AssetReader {

@@ -1,7 +1,10 @@
+import type { ComponentType } from "react";
 import type { HostInstance } from "react-native";
 
 import type { AssetReader } from "./asset-reader";
 import type { FileStorage } from "./file-storage";
+import type { HtmlViewProps } from "./html-view";
+import type { LocationProvider } from "./location-provider";
 import type { UsageSink } from "./usage-sink";
 
 export interface AppConfig {
@@ -91,8 +94,10 @@ export interface Services {
   fileStorage: FileStorage;
   fontLoader: FontLoader;
   haptics: Haptics;
+  HtmlView: ComponentType<HtmlViewProps>;
   linkOpener: LinkOpener;
   localeProvider: LocaleProvider;
+  locationProvider: LocationProvider;
   networkMonitor: NetworkMonitor;
   screenReader: ScreenReader;
   speechPlayer: SpeechPlayer;

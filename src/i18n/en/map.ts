@@ -1,1 +1,45 @@
-export const map = {};
+export const map = {
+  title: "Map",
+  open: "See it on the map",
+  drawing: "Map of this step",
+  loading: "Loading the map",
+  offline: "You are offline. The map and the list still work.",
+  failed: {
+    title: "The map could not be drawn",
+    message: "The places for this step are listed below.",
+    retry: "Try again",
+  },
+  zoomIn: "Zoom in",
+  zoomOut: "Zoom out",
+  fitView: "Show all pins",
+  caption: {
+    noStreets: "Streets not shown",
+    schematic: "Not the actual route",
+    credit: "© OpenStreetMap contributors",
+  },
+  pins: {
+    title: "On this step",
+    spokenLetter: "Pin {{letter}}",
+    approximate: "Approximate position",
+    spokenDistance: "{{distance}} away",
+  },
+  legend: {
+    exit: "Exit",
+    approximate: "Approximate",
+    elevator: "Elevator",
+    busStop: "Bus stop",
+    position: "You",
+    trackNote: "The line is drawn straight from station to station.",
+    schematicNote: "The dots only link the stops. The real road or track runs differently.",
+    distanceNote: "Distances are in a straight line.",
+  },
+  position: {
+    show: "Show my position",
+    update: "Update my position",
+    locating: "Finding you…",
+    denied: "Location is not allowed for Iriro. You can allow it in your phone's settings.",
+    disabled: "Location is turned off on this phone. Turn it on and try again.",
+    unavailable: "We could not find your position. Try again outdoors or near a window.",
+    far: "You are about {{distance}} away. Your position will show once you are nearby.",
+  },
+};

@@ -10,12 +10,14 @@ import type { Services } from "@/services/services";
 import { readAppConfig, readConfiguredUrl } from "./app-config";
 import { assetReader } from "./asset-reader";
 import { createBundleClient } from "./bundle-client";
+import { DeviceHtmlView } from "./DeviceHtmlView";
 import { fileStorage } from "./file-storage";
 import { fontLoader } from "./font-loader";
 import { haptics } from "./haptics";
 import { createHttpUsageSink } from "./http-usage-sink";
 import { ignoreRejection } from "./ignore-rejection";
 import { dialer, linkOpener } from "./linking";
+import { locationProvider } from "./location-provider";
 import { networkMonitor } from "./network-monitor";
 import { speechPlayer } from "./speech-player";
 import { wakeLock } from "./wake-lock";
@@ -39,8 +41,10 @@ export function createDeviceServices(): Services {
     fileStorage,
     fontLoader,
     haptics,
+    HtmlView: DeviceHtmlView,
     linkOpener,
     localeProvider: { getLanguageCode: () => getLocales()[0].languageCode },
+    locationProvider,
     networkMonitor,
     screenReader: {
       moveFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, "focus"),

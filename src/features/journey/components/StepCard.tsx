@@ -5,6 +5,7 @@ import { useAccessibilityFocus } from "@/components/use-accessibility-focus";
 import { BookingButton } from "@/features/content/components/BookingButton";
 import { getInstruction } from "@/features/content/lib/entity-fields";
 import type { ItineraryStep } from "@/features/content/lib/itinerary";
+import { MapThumbnail } from "@/features/map/components/MapThumbnail";
 import { useLocalize } from "@/i18n/use-localize";
 
 import { StepDetails } from "./StepDetails";
@@ -26,6 +27,7 @@ export function StepCard({ step }: StepCardProps): ReactNode {
       </AppText>
       {step.bookingUrl !== null && <BookingButton url={step.bookingUrl} />}
       <StepDetails step={step} />
+      <MapThumbnail step={step} />
     </>
   );
 }
