@@ -46,6 +46,11 @@ export function quoteFare(route: Route, instant: Date, travelerCount: number): F
   };
 }
 
+/** A traveler whose only card is foreign also needs cash where that card is refused. */
+export function requiresCash(route: Route): boolean {
+  return route.cashNeeded || route.foreignCard === "no";
+}
+
 function getSurchargePercent(route: Route, instant: Date): number {
   const minuteOfDay = getKoreaMinuteOfDay(instant);
   const surcharge = route.fareSurcharges?.find((entry) => includesMinute(entry, minuteOfDay));

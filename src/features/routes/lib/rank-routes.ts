@@ -2,6 +2,7 @@ import type { Route } from "@/features/content/schema";
 import type { TripOptions } from "@/features/traveler/lib/traveler-state";
 import { groupBy } from "@/lib/group-by";
 
+import { requiresCash } from "./fares";
 import type { HolidayCalendar } from "./holidays";
 import { sortRoutes, type SortCriteria } from "./route-order";
 import { getServiceStatus, isRunning } from "./service-status";
@@ -37,11 +38,6 @@ export function rankRoutes(
     notRunningRoutes: routesByIsRunning.get(false) ?? [],
     hiddenCount,
   };
-}
-
-/** A traveler whose only card is foreign also needs cash where that card is refused. */
-export function requiresCash(route: Route): boolean {
-  return route.cashNeeded || route.foreignCard === "no";
 }
 
 function matchesFilters(route: Route, { isCardOnly, isStepFree }: TripOptions): boolean {
