@@ -7,9 +7,10 @@ import { AppPressable } from "./AppPressable";
 import { MenuItem } from "./MenuItem";
 import { createStylesHook } from "./use-theme";
 
-const THUMB_SIZE = 24;
+const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 3;
+const TRACK_BORDER_WIDTH = 1;
 const SLIDE_DURATION_MS = 160;
 
 interface SwitchMenuItemProps {
@@ -49,7 +50,7 @@ export function SwitchMenuItem({
     >
       <MenuItem title={title} subtitle={subtitle} icon={icon} style={styles.label} />
       <View style={[styles.track, isOn && styles.activeTrack]}>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
+        <Animated.View style={[styles.thumb, isOn && styles.activeThumb, thumbStyle]} />
       </View>
     </AppPressable>
   );
@@ -59,16 +60,19 @@ const useStyles = createStylesHook(({ color, radius, space }) => ({
   row: { flexDirection: "row", alignItems: "center", paddingRight: space.md },
   label: { flex: 1 },
   track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * (TRACK_PADDING + TRACK_BORDER_WIDTH),
     padding: TRACK_PADDING,
+    borderWidth: TRACK_BORDER_WIDTH,
+    borderColor: color.textTertiary,
     borderRadius: radius.pill,
-    backgroundColor: color.textTertiary,
+    backgroundColor: color.surface,
   },
-  activeTrack: { backgroundColor: color.primary },
+  activeTrack: { borderColor: color.primary, backgroundColor: color.primary },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: radius.pill,
-    backgroundColor: color.onPrimary,
+    backgroundColor: color.textTertiary,
   },
+  activeThumb: { backgroundColor: color.onPrimary },
 }));
