@@ -21,13 +21,6 @@ go2busan-transit-card:
   url: https://github.com/xkrrudfbs45-afk/busan-travel-guide/blob/main/guides/busan-transit-card/index.html
   verifiedAt: 2026-12-28
 
-go2busan-limousine-notice:
-  type: evidence
-  label: { en: Go2Busan guide, ko: Go2Busan 가이드 }
-  subject: { en: Busan's airport limousine timetable, ko: 부산 공항리무진 시간표 }
-  url: https://github.com/xkrrudfbs45-afk/busan-travel-guide/blob/main/docs/ai-workspace/RESEARCH-EARLY-GIMHAE-FLIGHT-2026-11-24.md
-  verifiedAt: 2026-11-24
-
 go2busan-haeundae:
   type: evidence
   label: { en: Go2Busan guide, ko: Go2Busan 가이드 }
@@ -43,26 +36,3 @@ huang-busan-guide:
     ko: 부산 도시철도·리무진 요금과 소요 시간
   url: https://github.com/HuangYuhsiang8810/Korea--/blob/main/dist/guide-data.js
   verifiedAt: 2026-11-22
-
-busan-ilbo-limousine:
-  type: evidence
-  label: { en: Busan Ilbo, ko: 부산일보 }
-  subject: { en: Gimhae Airport limousine routes, ko: 김해공항 리무진 노선 }
-  url: https://www.busan.com/view/busan/view.php?code=2025123109281065744
-  verifiedAt: 2025-12-31
-
-newspim-limousine:
-  type: evidence
-  label: { en: Newspim, ko: 뉴스핌 }
-  subject:
-    en: Tickets and bags on the Gimhae Airport limousine
-    ko: 김해공항 리무진 승차권과 수하물
-  url: https://newspim.com/news/view/20250724000036
-  verifiedAt: 2025-07-24
-
-haps-busan-metro-fares:
-  type: evidence
-  label: { en: Haps Korea, ko: 햅스 코리아 }
-  subject: { en: Busan Metro fares, ko: 부산 도시철도 요금 }
-  url: https://www.hapskorea.com/busan-metro-fares-rise-by-150-won-from-today/
-  verifiedAt: 2024-05-02

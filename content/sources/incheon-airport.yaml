@@ -9,15 +9,6 @@ airport-bus-data:
   url: https://github.com/shpdragonfly-bit/callsign-finder/blob/0f99d98547bd/web/bus.json
   verifiedAt: 2027-01-02
 
-airport-bus-data-february:
-  type: evidence
-  label: { en: Incheon Airport bus data (copy), ko: 인천공항 버스 데이터(사본) }
-  subject:
-    en: Long-distance buses before the 2026 fare rise
-    ko: 2026년 요금 인상 전 지방행 버스
-  url: https://github.com/leeks92/bus-mustarddata/blob/main/data/airport-buses.json
-  verifiedAt: 2026-02-07
-
 seoul-limousine-timetable:
   type: evidence
   label: { en: Seoul Airport Limousine (copy), ko: 서울공항리무진(사본) }
@@ -34,13 +25,6 @@ concierge-transit-facts:
   url: https://github.com/bb4rjfl/korea-trip-concierge/blob/825c9764dd46/src/lib/facts.ts
   verifiedAt: 2026-12-28
 
-concierge-payment-notes:
-  type: evidence
-  label: { en: Korea Trip Concierge, ko: 코리아 트립 컨시어지 }
-  subject: { en: Paying for transit and taxis, ko: 대중교통과 택시 결제 }
-  url: https://github.com/bb4rjfl/korea-trip-concierge/blob/825c9764dd46/src/tools/explainPayment.ts
-  verifiedAt: 2026-12-28
-
 nadri-airport-guide:
   type: evidence
   label: { en: Nadri guide, ko: 나드리 가이드 }
@@ -50,26 +34,12 @@ nadri-airport-guide:
   url: https://github.com/gibyeol/gibyeol-board/blob/9842638a83fd/content/en/airport-to-seoul.md
   verifiedAt: 2026-11-26
 
-korea-experience-bus-or-arex:
-  type: evidence
-  label: { en: Korea Experience, ko: 코리아 익스피리언스 }
-  subject: { en: Airport bus compared with AREX, ko: 공항버스와 공항철도 비교 }
-  url: https://github.com/tepero80/korea-experience/blob/52cf370b6412/content/posts/airport-limousine-bus-vs-arex-express-train.md
-  verifiedAt: 2026-10-31
-
 korea-experience-gimpo-transfer:
   type: evidence
   label: { en: Korea Experience, ko: 코리아 익스피리언스 }
   subject: { en: Incheon Airport to Gimpo Airport, ko: 인천공항에서 김포공항까지 }
   url: https://github.com/tepero80/korea-experience/blob/52cf370b6412/content/posts/incheon-airport-to-gimpo-domestic-transfer.md
   verifiedAt: 2026-11-27
-
-korea-experience-songdo:
-  type: evidence
-  label: { en: Korea Experience, ko: 코리아 익스피리언스 }
-  subject: { en: Incheon Airport to Songdo, ko: 인천공항에서 송도까지 }
-  url: https://github.com/tepero80/korea-experience/blob/52cf370b6412/content/posts/incheon-airport-to-songdo-hotels.md
-  verifiedAt: 2026-11-23
 
 korea-experience-lost-property:
   type: evidence
@@ -121,20 +91,6 @@ mp-navi-airport-guide:
   url: https://github.com/emhwang3-boop/mp-navi/blob/288bfad018d1/airport.js
   verifiedAt: 2026-11-11
 
-another-house-bus-guide:
-  type: evidence
-  label: { en: Another House guide, ko: 어나더하우스 가이드 }
-  subject: { en: Airport buses to Dongdaemun, ko: 동대문 방면 공항버스 }
-  url: https://github.com/checkindirector/mobileguide_anotherhouse/blob/f7c4171ab4a1/assets/airport-bus-data.js
-  verifiedAt: 2026-10-05
-
-koreatrip-limousine-route:
-  type: evidence
-  label: { en: Koreatrip notes, ko: 코리아트립 여행 노트 }
-  subject: { en: Airport Limousine fares and ticket rule, ko: 공항리무진 요금과 승차권 규정 }
-  url: https://github.com/buffedlizard55-lab/Koreatrip2/blob/d63908443d49/COORDINATION.md
-  verifiedAt: 2026-10-26
-
 koreatrip-limousine-tickets:
   type: evidence
   label: { en: Koreatrip notes, ko: 코리아트립 여행 노트 }
@@ -180,10 +136,3 @@ airport-bus-stop-names:
   subject: { en: English names of airport bus stops, ko: 공항버스 정류장 영문 이름 }
   url: https://github.com/experiarchive/airport-bus/tree/62c1aee3e284/data/csv
   verifiedAt: 2025-12-07
-
-kyunghyang-bridge-toll:
-  type: evidence
-  label: { en: Kyunghyang Shinmun, ko: 경향신문 }
-  subject: { en: Incheon Bridge toll, ko: 인천대교 통행료 }
-  url: https://www.khan.co.kr/en/article/202512161102037
-  verifiedAt: 2025-12-16

@@ -58,13 +58,6 @@ ket-express-bus-refunds:
   url: https://www.ket.kr/mobile/article_comment.html?no=30481
   verifiedAt: 2025-03-18
 
-kuki-news-sokcho-bus:
-  type: evidence
-  label: { en: Kuki News, ko: 쿠키뉴스 }
-  subject: { en: The airport bus to Sokcho, ko: 속초행 공항버스 }
-  url: https://kukinews.com/article/view/kuk202312210237
-  verifiedAt: 2023-12-21
-
 korea-experience-bus-booking:
   type: evidence
   label: { en: Korea Experience, ko: 코리아 익스피리언스 }
@@ -84,20 +77,6 @@ korea-experience-sokcho-terminals:
   label: { en: Korea Experience, ko: 코리아 익스피리언스 }
   subject: { en: The two bus terminals of Sokcho, ko: 속초 시외·고속버스터미널 }
   url: https://github.com/tepero80/korea-experience/blob/main/content/posts/sokcho-intercity-vs-express-bus-terminal.md
-  verifiedAt: 2026-11-23
-
-korea-experience-gwangju-terminal:
-  type: evidence
-  label: { en: Korea Experience, ko: 코리아 익스피리언스 }
-  subject: { en: Gwangju U-Square bus terminal, ko: 광주 유·스퀘어 터미널 }
-  url: https://github.com/tepero80/korea-experience/blob/main/content/posts/gwangju-u-square-bus-terminal-to-asia-culture-center.md
-  verifiedAt: 2026-11-23
-
-korea-experience-busan-terminals:
-  type: evidence
-  label: { en: Korea Experience, ko: 코리아 익스피리언스 }
-  subject: { en: The bus terminals of Busan, ko: 부산 버스터미널 }
-  url: https://github.com/tepero80/korea-experience/blob/main/content/posts/busan-seobu-bus-terminal-to-gimhae-airport.md
   verifiedAt: 2026-11-23
 
 korea-experience-bus-classes:

@@ -35,13 +35,6 @@ go2busan-ktx-booking:
   url: https://github.com/xkrrudfbs45-afk/busan-travel-guide/blob/main/guides/ktx-booking-guide/index.html
   verifiedAt: 2026-12-27
 
-go2busan-korail-cards:
-  type: evidence
-  label: { en: Go2Busan guide, ko: Go2Busan 가이드 }
-  subject: { en: Foreign cards at Korail, ko: 코레일 해외 카드 결제 }
-  url: https://github.com/xkrrudfbs45-afk/busan-travel-guide/blob/main/docs/ai-workspace/RESEARCH-KTX-FOREIGN-CARD-BOOKING-2026-11-26.md
-  verifiedAt: 2026-11-26
-
 epickor-srt-merger:
   type: evidence
   label: { en: EpicKor guide, ko: EpicKor 가이드 }
@@ -77,20 +70,6 @@ joongang-foreigner-counter:
   url: https://koreajoongangdaily.joins.com/news/2025-07-20/business/industry/Foreign-railway-passengers-in-Korea-reach-nearly-3-million-in-first-half-year/2356889
   verifiedAt: 2025-07-20
 
-good-luck-standing-tickets:
-  type: evidence
-  label: { en: Good Luck blog, ko: 굿럭 블로그 }
-  subject: { en: KTX standing tickets, ko: KTX 입석 }
-  url: https://good-luck81.com/1223
-  verifiedAt: 2025-07-09
-
-asia-economy-sold-out-trains:
-  type: evidence
-  label: { en: Asia Economy, ko: 아시아경제 }
-  subject: { en: When trains sell out, ko: 열차 매진 현황 }
-  url: https://cm.asiae.co.kr/en/article/2025122216071431086
-  verifiedAt: 2025-12-22
-
 ibs-suseo-trains:
   type: evidence
   label: { en: IBS visitor guide, ko: 기초과학연구원 방문 안내 }
@@ -99,20 +78,6 @@ ibs-suseo-trains:
     ko: 수서역 출발 열차와 역 카드 결제
   url: https://github.com/sangiloum/travel/blob/main/_routes/suseo-daejeonktx.md
   verifiedAt: 2026-11-16
-
-ibs-seoul-station:
-  type: evidence
-  label: { en: IBS visitor guide, ko: 기초과학연구원 방문 안내 }
-  subject: { en: From AREX to KTX at Seoul Station, ko: 서울역 공항철도에서 KTX 환승 }
-  url: https://github.com/sangiloum/travel/blob/main/_routes/seoul-daejeonktx.md
-  verifiedAt: 2024-06-05
-
-ibs-gwangmyeong-bus:
-  type: evidence
-  label: { en: IBS visitor guide, ko: 기초과학연구원 방문 안내 }
-  subject: { en: The airport bus to Gwangmyeong Station, ko: 광명역행 공항버스 }
-  url: https://github.com/sangiloum/travel/blob/main/_routes/icn-gwangmyeong.md
-  verifiedAt: 2024-12-15
 
 ibs-sign-photos:
   type: evidence
@@ -162,10 +127,3 @@ korea-experience-gyeongju-station:
   subject: { en: Gyeongju Station to the old town, ko: 경주역에서 시내까지 }
   url: https://github.com/tepero80/korea-experience/blob/main/content/posts/gyeongju-ktx-to-hwangnidan.md
   verifiedAt: 2026-11-24
-
-korea-experience-seoul-station:
-  type: evidence
-  label: { en: Korea Experience, ko: 코리아 익스피리언스 }
-  subject: { en: The AREX floors of Seoul Station, ko: 서울역 공항철도 층별 안내 }
-  url: https://github.com/tepero80/korea-experience/blob/main/content/posts/seoul-station-city-airport-checkin.md
-  verifiedAt: 2026-11-09

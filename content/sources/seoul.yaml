@@ -32,26 +32,12 @@ concierge-station-exits:
   url: https://github.com/bb4rjfl/korea-trip-concierge/blob/825c9764dd46/src/lib/exits.ts
   verifiedAt: 2026-12-26
 
-concierge-station-data:
-  type: evidence
-  label: { en: Korea Trip Concierge, ko: 코리아 트립 컨시어지 }
-  subject: { en: Station names and positions, ko: 역 이름과 위치 }
-  url: https://github.com/bb4rjfl/korea-trip-concierge/tree/825c9764dd46/src/lib/data
-  verifiedAt: 2026-08-31
-
 korea-trip-hub-fares:
   type: evidence
   label: { en: Korea Trip Hub, ko: 코리아 트립 허브 }
   subject: { en: Seoul subway and taxi fares, ko: 서울 지하철·택시 요금 }
   url: https://github.com/carre2/korea-trip-hub/blob/5a3cf84fe34c/data/facts.json
   verifiedAt: 2026-11-03
-
-korea-travel-essentials:
-  type: evidence
-  label: { en: Korea Travel Guide, ko: 코리아 트래블 가이드 }
-  subject: { en: Subway fares and foreign cards, ko: 지하철 요금과 해외 카드 }
-  url: https://github.com/pixer-11/korea-travel-guide/blob/82d51d475586/src/content/essentials/south-korea.md
-  verifiedAt: 2027-01-01
 
 korea-experience-central-park:
   type: evidence
@@ -66,13 +52,6 @@ korea-experience-coex:
   subject: { en: Getting to COEX, ko: 코엑스 가는 길 }
   url: https://github.com/tepero80/korea-experience/blob/52cf370b6412/content/posts/coex-mall-complete-shopping-and-dining-guide.md
   verifiedAt: 2026-12-21
-
-korea-experience-hotline:
-  type: evidence
-  label: { en: Korea Experience, ko: 코리아 익스피리언스 }
-  subject: { en: The 1330 tourist hotline, ko: 관광통역안내전화 1330 }
-  url: https://github.com/tepero80/korea-experience/blob/52cf370b6412/content/deep-dive/1330-travel-helpline-8-languages-2026.md
-  verifiedAt: 2026-10-31
 
 rail-map-line-data:
   type: evidence
@@ -97,13 +76,6 @@ arex-fare-table:
   url: https://github.com/plazalabs/kr-rail-map/blob/main/data/fares-special.json
   verifiedAt: 2026-11-15
 
-line-9-timetable:
-  type: evidence
-  label: { en: Line 9 timetable (copy), ko: 9호선 시간표(사본) }
-  subject: { en: Express and local run times, ko: 급행·일반열차 소요 시간 }
-  url: https://github.com/plazalabs/kr-rail-map/blob/main/tests/data/regression/line9-express-v376.test.mjs
-  verifiedAt: 2026-12-25
-
 seoul-subway-timetable:
   type: evidence
   label: { en: Seoul subway data (copy), ko: 서울 지하철 데이터(사본) }
@@ -127,35 +99,12 @@ aju-news-reentry:
   url: https://m.ajunews.com/amp/20230925140638652
   verifiedAt: 2023-09-25
 
-kanbi-life-step-free:
-  type: evidence
-  label: { en: Kanbi Life blog, ko: 칸비라이프 블로그 }
-  subject:
-    en: Elevators at Dongdaemun History & Culture Park
-    ko: 동대문역사문화공원역 엘리베이터
-  url: https://kanbi-life.com/k-trip/hotel/54637.html
-  verifiedAt: 2024-07-02
-
-awaisora-city-bus-luggage:
-  type: evidence
-  label: { en: Awaisora blog, ko: 아와이소라 블로그 }
-  subject: { en: Suitcases on city buses, ko: 시내버스 여행 가방 반입 }
-  url: https://trip.awaisora.com/2025/06/28/ca23f3c0-4418-409c-bdab-a8ae557820d5
-  verifiedAt: 2025-06-28
-
 guide-h-gimpo:
   type: evidence
   label: { en: Guide H, ko: 가이드 H }
   subject: { en: Gimpo Airport to Myeongdong, ko: 김포공항에서 명동까지 }
   url: https://github.com/i-am-h/i-am-h.github.io/blob/52cb00844d9c4c61fc011998634f6611899e3a5d/_posts/en/2025-09-14-korea-gimpo-airport-to-seoul.md
   verifiedAt: 2025-09-14
-
-ibs-gimpo-to-seoul:
-  type: evidence
-  label: { en: IBS visitor guide, ko: 기초과학연구원 방문 안내 }
-  subject: { en: Gimpo Airport to Seoul Station, ko: 김포공항에서 서울역까지 }
-  url: https://github.com/sangiloum/travel/blob/main/_routes/gmp-seoul.md
-  verifiedAt: 2024-04-29
 
 mustarddata-airport-taxis:
   type: evidence
