@@ -1,19 +1,15 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import { useCallback, useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionBar } from "./ActionBar";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { HANDLE_HEIGHT, SheetBackdrop, SheetBackground, SheetHandle } from "./SheetFrame";
 import { useAccessibilityFocus } from "./use-accessibility-focus";
 import { useColumnStyle } from "./use-column-style";
 import { useSheetRegistration } from "./use-sheet-registry";
@@ -35,10 +31,13 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
   const styles = useStyles();
   const columnStyle = useColumnStyle();
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + TOP_MARGIN;
+  const maxContentHeight = useWindowDimensions().height - topInset - HANDLE_HEIGHT;
   const sheetRef = useRef<BottomSheet>(null);
   const titleRef = useAccessibilityFocus(title);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isOverflowing, setIsOverflowing] = useState(false);
+  const hasDivider = isOverflowing && footer !== undefined;
   const closeSheet = useCallback(() => sheetRef.current?.close(), []);
 
   useSheetRegistration();
@@ -69,15 +68,25 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
-        topInset={top + TOP_MARGIN}
+        topInset={topInset}
         onClose={onClose}
         backdropComponent={SheetBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
       >
         <View style={styles.body}>
-          <BottomSheetScrollView testID="sheet-scroll-view">
-            <View style={[columnStyle, styles.content, { paddingBottom: footerHeight }]}>
+          <BottomSheetScrollView
+            onContentSizeChange={(_width, height) => setIsOverflowing(height > maxContentHeight)}
+            testID="sheet-scroll-view"
+          >
+            <View
+              style={[
+                columnStyle,
+                styles.content,
+                { paddingBottom: footerHeight },
+                hasDivider && styles.aboveDivider,
+              ]}
+            >
               <View style={styles.header}>
                 <AppText ref={titleRef} variant="heading" role="heading">
                   {title}
@@ -89,7 +98,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
           </BottomSheetScrollView>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={styles.footer}
+            style={[styles.footer, hasDivider && styles.divided]}
           >
             <ActionBar>{footer}</ActionBar>
           </View>
@@ -99,46 +108,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
   );
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.55}
-      accessibilityLabel={t("common.dismiss.sheet")}
-      accessibilityHint={t("common.dismiss.sheet")}
-    />
-  );
-}
-
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function SheetHandle(): ReactNode {
-  return <View style={useStyles().handle} />;
-}
-
 const useStyles = createStylesHook(({ color, radius, space }) => ({
-  background: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    borderTopWidth: 1,
-    borderColor: color.border,
-    backgroundColor: color.background,
-  },
-  handle: {
-    alignSelf: "center",
-    width: 40,
-    height: 4,
-    marginTop: 10,
-    marginBottom: space.xxs,
-    borderRadius: 2,
-    backgroundColor: color.border,
-  },
   body: { flex: 1 },
   content: { gap: space.sm },
   header: {
@@ -150,4 +120,6 @@ const useStyles = createStylesHook(({ color, radius, space }) => ({
   },
   // The sheet takes its height from the scroll content, so the footer overlays padding in it.
   footer: { position: "absolute", left: 0, right: 0, bottom: 0, backgroundColor: color.background },
+  divided: { borderTopWidth: 1, borderTopColor: color.border },
+  aboveDivider: { marginBottom: space.sm },
 }));
