@@ -1,3 +1,56 @@
 import type { recovery as english } from "../en/recovery";
 
-export const recovery: typeof english = {};
+export const recovery: typeof english = {
+  title: "도움이 필요해요",
+  question: "무슨 일이 생겼나요?",
+  journeySaved: "여정은 {{stepNumber}}단계에 저장되어 있어요.",
+  noJourney: "문제를 고르면 해결 방법을 알려 드려요.",
+  likelyProblems: "이 단계에서 흔한 문제",
+  otherProblems: "그 밖의 문제",
+  modePicker: "이용 중인 교통수단",
+  modes: {
+    airport_express: "공항철도 직통",
+    airport_rail: "공항철도 일반",
+    subway: "지하철",
+    train: "KTX·ITX",
+    airport_bus: "공항버스",
+    intercity_bus: "고속·시외버스",
+    taxi: "택시",
+  },
+  callContact: "{{name}} 전화 걸기, {{phoneNumber}}",
+  sources_one: "출처 {{count}}개",
+  sources_other: "출처 {{count}}개",
+  alternatives: {
+    label_one: "다른 경로",
+    label_other: "다른 경로",
+    origin: "{{hub}} 출발",
+    switch: "대체 경로로 바꾸기",
+    noneRunning: {
+      today: "지금 운행 중인 다른 경로가 없어요. 가장 빠른 차는 {{time}} 출발이에요.",
+      tomorrow: "지금 운행 중인 다른 경로가 없어요. 가장 빠른 차는 내일 {{time}} 출발이에요.",
+    },
+  },
+  emergency: { police: "경찰 {{phoneNumber}}", ambulance: "구급차 {{phoneNumber}}" },
+  hotline: {
+    call: "관광안내 {{phoneNumber}} 전화",
+    chat: "채팅",
+    notConnecting: "전화가 연결되지 않아요",
+    notConnectingHint: "데이터 전용 eSIM이나 해외 SIM을 쓸 때",
+  },
+  hotlineOptions: {
+    title: "다른 방법으로 {{phoneNumber}} 연결",
+    message: "영어 상담과 통역을 받을 수 있어요. 늦은 밤에는 연결되지 않을 수 있어요.",
+    chat: "{{phoneNumber}} 온라인 채팅",
+    chatHint: "채팅과 인터넷 전화가 무료예요. 와이파이나 데이터 전용 eSIM으로도 돼요.",
+    call: "{{phoneNumber}} 전화 걸기",
+    callHint: "해외 SIM용 번호예요. 로밍 요금이 나올 수 있어요.",
+    askStaff: "직원에게 전화 부탁하기",
+  },
+  cannotCall: {
+    title: "전화를 걸 수 없는 기기예요",
+    message: "직원에게 이 번호를 보여 주고 전화를 빌려 달라고 하세요.",
+    foreignSim: "해외 SIM에서는",
+    askInKorean: "한국어로 부탁",
+    copy: { idle: "번호 복사", copied: "복사했어요", failed: "복사 실패" },
+  },
+};

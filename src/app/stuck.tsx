@@ -1,0 +1,1 @@
+export { StuckScreen as default } from "@/features/recovery/components/StuckScreen";
