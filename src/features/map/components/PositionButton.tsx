@@ -4,36 +4,28 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
 import { createStylesHook } from "@/components/use-theme";
-import type { PositionState } from "@/features/map/lib/position-state";
-
-const LABEL_KEYS = {
-  idle: "show",
-  locating: "locating",
-  nearby: "update",
-  far: "show",
-  disabled: "show",
-  unavailable: "show",
-} as const;
+import type { PositionControls } from "@/features/map/hooks/use-position";
 
 interface PositionButtonProps {
-  status: PositionState["status"];
-  onPress: () => void;
+  controls: PositionControls;
 }
 
 /** Renders nothing after a denial. */
-export function PositionButton({ status, onPress }: PositionButtonProps): ReactNode {
+export function PositionButton({ controls }: PositionButtonProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  if (status === "denied") return null;
+  const { positionState, isLocating, requestPosition } = controls;
+  if (positionState.status === "denied") return null;
 
+  const action = positionState.status === "nearby" ? "update" : "show";
   return (
     <Button
       variant="outline"
       size="medium"
       icon={LocateFixed}
-      label={t(`map.position.${LABEL_KEYS[status]}`)}
-      isDisabled={status === "locating"}
-      onPress={onPress}
+      label={t(`map.position.${isLocating ? "locating" : action}`)}
+      isDisabled={isLocating}
+      onPress={requestPosition}
       testID="show-position"
       style={styles.button}
     />

@@ -23,11 +23,12 @@ interface StepMapProps {
 export function StepMap({ step, scene }: StepMapProps): ReactNode {
   const styles = useStyles();
   const content = usePageContent(scene, step);
-  const { positionState, requestPosition } = usePosition(scene);
+  const positionControls = usePosition(scene);
   const [selectedPinIndex, setSelectedPinIndex] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
   const handleFailure = useCallback(() => setHasFailed(true), []);
 
+  const { positionState } = positionControls;
   const position = positionState.status === "nearby" ? positionState.position : undefined;
   const sharedProps = { selectedPinIndex, position, onSelectPin: setSelectedPinIndex };
   const pinList = <PinList pins={scene.pins} {...sharedProps} />;
@@ -44,7 +45,7 @@ export function StepMap({ step, scene }: StepMapProps): ReactNode {
     <>
       <InteractiveMap
         content={content}
-        positionButton={<PositionButton status={positionState.status} onPress={requestPosition} />}
+        positionButton={<PositionButton controls={positionControls} />}
         onFailure={handleFailure}
         {...sharedProps}
       />

@@ -5,8 +5,10 @@ import type { MapScene } from "@/features/map/lib/scene";
 import { locateTraveler } from "@/features/map/usecases/locate-traveler";
 import { useServices } from "@/services/services-context";
 
-interface PositionControls {
+export interface PositionControls {
+  /** The result of the last request. It stays while the next one runs. */
   positionState: PositionState;
+  isLocating: boolean;
   requestPosition: () => Promise<void>;
 }
 
@@ -14,11 +16,13 @@ interface PositionControls {
 export function usePosition(scene: MapScene): PositionControls {
   const { locationProvider } = useServices();
   const [positionState, setPositionState] = useState<PositionState>({ status: "idle" });
+  const [isLocating, setIsLocating] = useState(false);
 
   async function requestPosition(): Promise<void> {
-    setPositionState({ status: "locating" });
+    setIsLocating(true);
     setPositionState(await locateTraveler(locationProvider, scene));
+    setIsLocating(false);
   }
 
-  return { positionState, requestPosition };
+  return { positionState, isLocating, requestPosition };
 }

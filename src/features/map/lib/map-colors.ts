@@ -34,14 +34,14 @@ export type MapColors = typeof lightColors;
 
 const darkColors: MapColors = {
   ...pickThemeColors(darkTheme),
-  land: "#24272E",
-  water: "#0F2233",
-  districtBorder: "#353A43",
-  building: "#2E323B",
-  road: "#434954",
-  runway: "#474C56",
+  land: "#2B2F37",
+  water: "#0D1D2C",
+  districtBorder: "#3C414B",
+  building: "#353A44",
+  road: "#4A505C",
+  runway: "#4E535E",
   ringFill: "#FFFFFF08",
-  ringStroke: "#5A606C",
+  ringStroke: "#666C79",
   facility: "#4F69A6",
   position: "#5CA2FF",
 };

@@ -28,9 +28,10 @@ export interface PlacedLabel extends PlacedSymbol {
   label: MarkerLabel;
 }
 
-/** Returns the markers in view, without those that an earlier marker would overlap. */
+/** Returns the markers in view, without those that a control or an earlier marker covers. */
 export function placeSymbols(markers: MapMarker[], options: LayoutOptions): PlacedSymbol[] {
-  const { viewport, measureSymbol } = options;
+  const { viewport, controlBoxes, measureSymbol } = options;
+  const obstacles = [...controlBoxes];
   const symbols: PlacedSymbol[] = [];
 
   for (const marker of markers) {
@@ -43,8 +44,10 @@ export function placeSymbols(markers: MapMarker[], options: LayoutOptions): Plac
 
     // Symbols may overlap at their edges, as long as the middle of each stays legible.
     const core = createCenteredBox(center, { width: box.width / 2, height: box.height / 2 });
-    const isFree = !symbols.some((placed) => overlapsBox(placed.box, core));
-    if (isFree || ALWAYS_VISIBLE_KINDS.includes(symbol.kind)) symbols.push({ marker, box });
+    const isCovered = obstacles.some((obstacle) => overlapsBox(obstacle, core));
+    if (isCovered && !ALWAYS_VISIBLE_KINDS.includes(symbol.kind)) continue;
+    obstacles.push(box);
+    symbols.push({ marker, box });
   }
   return symbols;
 }

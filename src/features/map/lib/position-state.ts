@@ -7,7 +7,7 @@ import { getFocusCoordinates, type MapScene } from "./scene";
 const MAX_NEARBY_METERS = 60_000;
 
 export type PositionState =
-  | { status: "idle" | "locating" }
+  | { status: "idle" }
   | { status: "denied" | "disabled" | "unavailable" }
   | { status: "far"; distanceMeters: number }
   | { status: "nearby"; position: DevicePosition };

@@ -29,7 +29,9 @@ export function getTilePaints(layers: TileLayers, zoom: number, colors: MapColor
     // The stroke also closes the gaps that simplification leaves between districts.
     land: {
       fill: colors.land,
-      stroke: { color: hasBorders ? colors.districtBorder : colors.land, width: 0.8 },
+      stroke: hasBorders
+        ? { color: colors.districtBorder, width: 0.8 }
+        : { color: colors.land, width: 1.2 },
     },
     river: isOverview ? createBand(colors.water, 400) : undefined,
     water: { fill: colors.water },

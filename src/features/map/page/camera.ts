@@ -14,6 +14,7 @@ import type { Viewport } from "@/features/map/lib/viewport";
 const PAN_LIMITS = latLngBounds([31.5, 123], [40.5, 133]);
 
 const MIN_ZOOM = 5;
+const MAX_ZOOM = 19;
 /** The 200 m ring then spans the width of a phone. */
 const MAX_FIT_ZOOM = 16.75;
 /** The largest share of the map's width or height that the padding of one edge takes. */
@@ -25,7 +26,7 @@ export function createMap(elementId: string): LeafletMap {
     center: PAN_LIMITS.getCenter(),
     zoom: MIN_ZOOM,
     minZoom: MIN_ZOOM,
-    maxZoom: 19,
+    maxZoom: MAX_ZOOM,
     zoomSnap: 0,
     maxBounds: PAN_LIMITS,
     maxBoundsViscosity: 1,
@@ -35,14 +36,38 @@ export function createMap(elementId: string): LeafletMap {
     attributionControl: false,
     zoomControl: false,
     keyboard: false,
+    // observeSize replaces it: a window fires no `resize` event for its first layout.
+    trackResize: false,
   });
   control.scale({ position: "topleft", imperial: false, maxWidth: 84 }).addTo(map);
   return map;
 }
 
+export function observeSize(map: LeafletMap, onResize: () => void): void {
+  const observer = new ResizeObserver(() => {
+    map.invalidateSize();
+    onResize();
+  });
+  observer.observe(map.getContainer());
+}
+
+/** Returns a function that zooms by a delta. Leaflet alone would drop one made mid-animation. */
+export function createZoomQueue(map: LeafletMap): (zoomDelta: number) => void {
+  let targetZoom: number | undefined;
+  map.on("moveend", () => {
+    if (targetZoom === map.getZoom()) targetZoom = undefined;
+    if (targetZoom !== undefined) map.setZoom(targetZoom);
+  });
+
+  return (zoomDelta) => {
+    targetZoom = Math.min(Math.max((targetZoom ?? map.getZoom()) + zoomDelta, MIN_ZOOM), MAX_ZOOM);
+    map.setZoom(targetZoom);
+  };
+}
+
 export function fitView(map: LeafletMap, coordinates: Coordinate[]): void {
   const { x: width, y: height } = map.getSize();
-  // An Android WebView has no size until its first layout, which then fires `resize`.
+  // A web view has no size until its first layout.
   if (coordinates.length === 0 || width === 0 || height === 0) return;
 
   const options = { ...getPadding(map), maxZoom: MAX_FIT_ZOOM, animate: false };

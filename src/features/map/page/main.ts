@@ -4,7 +4,14 @@ import { layerGroup } from "leaflet";
 import type { PageCommand, PageContent } from "@/features/map/lib/page-messages";
 
 import { postEvent, subscribeToCommands } from "./bridge";
-import { createMap, fitView, getViewport, revealCoordinate } from "./camera";
+import {
+  createMap,
+  createZoomQueue,
+  fitView,
+  getViewport,
+  observeSize,
+  revealCoordinate,
+} from "./camera";
 import { createMarkerLayers } from "./marker-layers";
 import type { PageState } from "./page-state";
 import { createShapeLayers } from "./shape-layers";
@@ -14,6 +21,7 @@ window.addEventListener("error", () => postEvent({ type: "failed" }));
 
 const state: PageState = { fittedCoordinates: [] };
 const map = createMap("map");
+const changeZoom = createZoomQueue(map);
 const tileLayer = new BridgedTileLayer({ updateWhenIdle: false, keepBuffer: 1 });
 const overlay = layerGroup().addTo(map);
 
@@ -64,7 +72,7 @@ function runCommand(command: PageCommand): void {
       fitView(map, command.coordinates);
       break;
     case "changeZoom":
-      map.setZoom(map.getZoom() + command.zoomDelta);
+      changeZoom(command.zoomDelta);
       break;
     case "drawTile":
       if (state.content) drawTile(command.address, command.tile, state.content.colors);
@@ -73,6 +81,6 @@ function runCommand(command: PageCommand): void {
 }
 
 map.on("moveend", drawOverlay);
-map.on("resize", () => fitView(map, state.fittedCoordinates));
+observeSize(map, () => fitView(map, state.fittedCoordinates));
 subscribeToCommands(runCommand);
 postEvent({ type: "ready" });
