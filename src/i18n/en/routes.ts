@@ -61,7 +61,7 @@ export const routes = {
     access: { yes: "Step-free route", no: "Not step-free", unknown: "Step-free not confirmed" },
     advice: {
       yes: "You can follow this route without stairs.",
-      no: "This route has steps. With a wheelchair, choose another one.",
+      no: "Part of this route is not step-free. With a wheelchair, choose another one.",
       unknown: "No source confirms every part. Ask staff before you set off.",
     },
   },
@@ -80,7 +80,7 @@ export const routes = {
     cardOnly: "Card only",
     cardOnlyHint: "Hide routes that need cash",
     stepFree: "Step-free",
-    stepFreeHint: "Hide routes with known steps",
+    stepFreeHint: "For a wheelchair or stroller",
     showRoutes_one: "Show {{count}} route",
     showRoutes_other: "Show {{count}} routes",
   },

@@ -22,7 +22,7 @@ export const routes: typeof english = {
     },
   },
   timetable: {
-    now: "실시간이 아닌 시간표 기준이에요. 지금 한국 시각 {{time}}",
+    now: "시간표 기준이에요. 지금 한국 시각 {{time}}",
     planned: "한국 시각 {{time}} 출발, 시간표 기준이에요.",
   },
   noTransfers: "환승 없음",
@@ -82,7 +82,7 @@ export const routes: typeof english = {
     cardOnly: "카드만 사용",
     cardOnlyHint: "현금이 필요한 경로를 숨겨요",
     stepFree: "계단 없이",
-    stepFreeHint: "계단이 확인된 경로를 숨겨요",
+    stepFreeHint: "휠체어나 유모차로 이동할 때",
     showRoutes_one: "경로 {{count}}개 보기",
     showRoutes_other: "경로 {{count}}개 보기",
   },

@@ -4,11 +4,11 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
-import { createStylesHook } from "@/components/use-theme";
+import { createStylesHook, useTheme } from "@/components/use-theme";
 import {
   addMonths,
   formatMonth,
@@ -17,7 +17,7 @@ import {
 } from "@/features/routes/lib/calendar-months";
 
 import { ChoiceGrid } from "./ChoiceGrid";
-import { DayGrid } from "./DayGrid";
+import { DayGrid, DAYS_IN_WEEK } from "./DayGrid";
 
 interface DatePickerProps {
   firstDate: string;
@@ -29,10 +29,14 @@ interface DatePickerProps {
 /** A month calendar. Its title opens the list of months, so any date is three taps away. */
 export function DatePicker(props: DatePickerProps): ReactNode {
   const styles = useStyles();
+  const { size, space } = useTheme();
+  const windowWidth = useWindowDimensions().width;
   const { t } = useTranslation();
   const [month, setMonth] = useState(getMonth(props.selectedDate));
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
   const months = listMonths(props.firstDate, props.lastDate);
+  // On a narrow screen the calendar extends into the gutters, to keep its touch targets wide.
+  const minWidth = Math.min(DAYS_IN_WEEK * size.touchTarget, windowWidth - space.xs);
 
   function showMonth(newMonth: string): void {
     setMonth(newMonth);
@@ -40,7 +44,7 @@ export function DatePicker(props: DatePickerProps): ReactNode {
   }
 
   return (
-    <View style={styles.picker}>
+    <View style={[styles.picker, { minWidth }]}>
       <View style={styles.navigation}>
         <IconButton
           icon={ChevronLeft}
@@ -81,6 +85,6 @@ export function DatePicker(props: DatePickerProps): ReactNode {
 }
 
 const useStyles = createStylesHook(({ space }) => ({
-  picker: { gap: space.sm },
+  picker: { alignSelf: "center", width: "100%", gap: space.sm },
   navigation: { flexDirection: "row", justifyContent: "space-between" },
 }));

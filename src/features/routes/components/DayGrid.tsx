@@ -14,6 +14,8 @@ import { getName } from "@/lib/localized-text";
 
 import { ChoiceGrid, type Choice } from "./ChoiceGrid";
 
+export const DAYS_IN_WEEK = 7;
+
 interface DayGridProps {
   month: string;
   firstDate: string;
@@ -65,12 +67,12 @@ export function DayGrid({
           choices={choices}
           selectedValue={selectedDate}
           onSelect={onSelect}
-          columnCount={7}
+          columnCount={DAYS_IN_WEEK}
           firstColumnIndex={getDayOfWeek(`${month}-01`)}
           testID="date"
         />
         {choices.some((choice) => choice.isAccented) && (
-          <AppText variant="caption" color="primaryText" style={styles.legend}>
+          <AppText variant="caption" color="textSecondary" style={styles.legend}>
             {t("routes.planner.holidayLegend")}
           </AppText>
         )}

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -8,7 +7,6 @@ import { ButtonRow } from "@/components/ButtonRow";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { Sheet } from "@/components/Sheet";
 import { SplitRow } from "@/components/SplitRow";
-import { createStylesHook } from "@/components/use-theme";
 import { formatDate } from "@/i18n/format";
 import { useLanguage } from "@/i18n/use-localize";
 import {
@@ -38,7 +36,6 @@ export function PlannedTimeSheet({
   onConfirm,
   onClose,
 }: PlannedTimeSheetProps): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation();
   const language = useLanguage();
   const today = getKoreaDate(now);
@@ -64,11 +61,7 @@ export function PlannedTimeSheet({
             label={t("routes.planner.leaveNow")}
             onPress={() => onConfirm(undefined)}
           />
-          <Button
-            label={t("routes.planner.confirm")}
-            onPress={() => onConfirm(plannedAt)}
-            testID="set-time"
-          />
+          <Button label={t("routes.planner.confirm")} onPress={() => onConfirm(plannedAt)} />
         </ButtonRow>
       }
     >
@@ -87,22 +80,15 @@ export function PlannedTimeSheet({
         </AppText>
       </SplitRow>
       {field === "date" ? (
-        <View style={styles.calendar}>
-          <DatePicker
-            firstDate={today}
-            lastDate={addCalendarDays(today, MAX_DAYS_AHEAD)}
-            selectedDate={date}
-            onSelect={selectDate}
-          />
-        </View>
+        <DatePicker
+          firstDate={today}
+          lastDate={addCalendarDays(today, MAX_DAYS_AHEAD)}
+          selectedDate={date}
+          onSelect={selectDate}
+        />
       ) : (
         <TimePicker minuteOfDay={minuteOfDay} onChange={setMinuteOfDay} />
       )}
     </Sheet>
   );
 }
-
-const useStyles = createStylesHook(({ space }) => ({
-  // The calendar extends into the gutters to keep seven touch targets wide enough.
-  calendar: { marginHorizontal: -space.md },
-}));

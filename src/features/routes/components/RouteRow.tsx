@@ -1,6 +1,7 @@
 import Accessibility from "lucide-react-native/icons/accessibility";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -50,8 +51,11 @@ export const RouteRow = memo(function RouteRow({
       testID={`route-${route.id}`}
       style={styles.card}
     >
-      <SplitRow style={styles.lines}>
-        <LineSequence itinerary={resolveItinerary(content, route)} />
+      <SplitRow style={styles.header}>
+        {/* TalkBack would otherwise stop on each badge inside the row. */}
+        <View aria-hidden style={styles.lines}>
+          <LineSequence itinerary={resolveItinerary(content, route)} />
+        </View>
         <AppText variant="captionStrong" color="textSecondary">
           {formatTransfers(route, t)}
         </AppText>
@@ -74,5 +78,6 @@ export const RouteRow = memo(function RouteRow({
 
 const useStyles = createStylesHook(({ space }) => ({
   card: { gap: space.xs, marginBottom: space.sm, padding: 14 },
-  lines: { columnGap: space.xxs },
+  header: { columnGap: space.xxs },
+  lines: { flexShrink: 1 },
 }));

@@ -41,11 +41,7 @@ export function TripOptionsSheet({
       title={t("routes.options.title")}
       onClose={onClose}
       footer={
-        <Button
-          label={t("routes.options.showRoutes", { count: routeCount })}
-          onPress={onClose}
-          testID="show-routes"
-        />
+        <Button label={t("routes.options.showRoutes", { count: routeCount })} onPress={onClose} />
       }
     >
       <MenuSection dividerIndent={ICON_DIVIDER_INDENT}>
