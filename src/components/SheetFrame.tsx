@@ -34,7 +34,7 @@ export function SheetHandle(): ReactNode {
   const styles = useStyles();
 
   return (
-    <View style={styles.handle}>
+    <View testID="sheet-handle" style={styles.handle}>
       <View style={styles.indicator} />
     </View>
   );

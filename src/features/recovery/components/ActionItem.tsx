@@ -29,9 +29,7 @@ export function ActionItem({ action, index, onCall }: ActionItemProps): ReactNod
         </AppText>
       </View>
       <View style={styles.body}>
-        <AppText variant="bodyLarge" testID="recovery-action">
-          {localize(action.text)}
-        </AppText>
+        <AppText variant="bodyLarge">{localize(action.text)}</AppText>
         {action.line && (
           <View style={styles.line}>
             <LineBadge line={action.line} />

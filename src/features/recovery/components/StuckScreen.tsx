@@ -72,7 +72,7 @@ export function StuckScreen(): ReactNode {
       sheet={renderSheet()}
     >
       <NavigationHeader title={t("recovery.title")} dismissType="close" />
-      <ScrollBody>
+      <ScrollBody testID="scenario-list">
         <ScenarioPicker onSelect={openScenario} />
         <MenuSection>
           <MenuItem
