@@ -24,7 +24,7 @@ export function splitSearchWords(text: string): string[] {
   const foldedText = text
     .normalize("NFC")
     .toLowerCase()
-    .replace(/[^a-z0-9 ]/g, getFoldedCharacter);
+    .replace(/[^a-z0-9 ]/gu, getFoldedCharacter);
   return foldedText.match(/[^ ]+/g) ?? [];
 }
 
