@@ -1,0 +1,1 @@
+export { DestinationPickerScreen as default } from "@/features/destinations/components/DestinationPickerScreen";
