@@ -12,14 +12,23 @@ function createPhraseScenario(query: string): Scenario {
 
 const statement = createPhraseScenario("phraseId=bag-in-hold");
 const question = createPhraseScenario("phraseId=find-airport-railroad");
+const longQuestion = createPhraseScenario("phraseId=stuck-left-on-bus");
 
 export const phrasesScenarios: Scenarios = {
   "show-korean": statement,
   "show-korean-landscape": { ...statement, actions: [{ testId: "landscape-toggle" }] },
   "show-korean-question": question,
   "show-korean-question-landscape": { ...question, actions: [{ testId: "landscape-toggle" }] },
-  "show-korean-answer": { ...question, actions: [{ testId: "staff-answer" }] },
-  "show-korean-long": createPhraseScenario("phraseId=stuck-left-on-bus"),
+  "show-korean-answer": {
+    ...question,
+    actions: [{ testId: "answer-prompt" }, { testId: "staff-answer" }],
+  },
+  "show-korean-long": longQuestion,
+  "show-korean-long-answers": { ...longQuestion, actions: [{ testId: "answer-prompt" }] },
+  "show-korean-landscape-answers": {
+    ...question,
+    actions: [{ testId: "landscape-toggle" }, { testId: "answer-prompt" }],
+  },
   "show-korean-place": createPhraseScenario("placeName=Andong"),
   "show-korean-no-voice": { path: "/show-korean" },
   "show-korean-picker": {

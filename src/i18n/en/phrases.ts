@@ -13,9 +13,9 @@ export const phrases = {
   speak: "Say it",
   otherPhrases: "Other phrases",
   answers: {
-    prompt: "They can tap an answer",
+    prompt: "Tap to answer",
     title: "They answered",
-    dismiss: "Back to my question",
+    dismiss: "Ask again",
   },
   currentStep: "This step",
   otherSteps: "This journey",

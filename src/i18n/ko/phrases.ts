@@ -14,7 +14,7 @@ export const phrases: typeof english = {
   showPortrait: "세로로 보기",
   speak: "들려주기",
   otherPhrases: "다른 문장",
-  answers: { prompt: "답을 눌러 주세요", title: "받은 답변", dismiss: "질문으로 돌아가기" },
+  answers: { prompt: "눌러서 답해 주세요", title: "받은 답변", dismiss: "다시 묻기" },
   currentStep: "이 단계",
   otherSteps: "이 여정",
   bySituation: "상황별",

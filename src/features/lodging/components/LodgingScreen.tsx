@@ -38,7 +38,7 @@ export function LodgingScreen(): ReactNode {
       }
       action={
         <Button
-          variant="inverse"
+          variant="outline"
           icon={Pencil}
           label={t("lodging.edit")}
           onPress={() => router.navigate("/lodging/edit")}

@@ -10,8 +10,13 @@ export function getLodgingParagraphs({ name, address, phoneNumber }: Lodging): C
   const paragraphs: ColoredParagraph[] = [
     { text: DRIVER_REQUEST.ko, relativeSize: 0.6, color: "primaryText" },
     { text: name, relativeSize: 0.7 },
-    { text: address },
+    { text: attachBuildingNumber(address) },
     { text: formatLocalPhoneNumber(phoneNumber), relativeSize: 0.7, color: "textSecondary" },
   ];
   return paragraphs.filter(({ text }) => text !== "");
+}
+
+/** Keeps a road name and its building number, such as "퇴계로 123", on one line. */
+function attachBuildingNumber(address: string): string {
+  return address.replace(/([로길]) (?=\d)/g, "$1\u00A0");
 }

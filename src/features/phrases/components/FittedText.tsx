@@ -40,6 +40,7 @@ export function FittedText({ paragraphs, caption }: FittedTextProps): ReactNode 
               ref={index === 0 ? firstParagraphRef : undefined}
               variant="instruction"
               color={paragraphs[index]?.color}
+              accessibilityLabel={paragraphs[index]?.text}
               allowFontScaling={false}
               testID="fitted-paragraph"
               style={[styles.paragraph, style]}

@@ -1,7 +1,6 @@
-import { useFocusEffect } from "expo-router";
 import RotateCcwSquare from "lucide-react-native/icons/rotate-ccw-square";
 import RotateCwSquare from "lucide-react-native/icons/rotate-cw-square";
-import { useCallback, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,7 +10,7 @@ import { IconButton } from "@/components/IconButton";
 import { NavigationHeader } from "@/components/NavigationHeader";
 import { Screen } from "@/components/Screen";
 import { useKoreanVoice } from "@/features/phrases/hooks/use-korean-voice";
-import { useServices } from "@/services/services-context";
+import { useWakeLock } from "@/features/phrases/hooks/use-wake-lock";
 
 import { RotatableView } from "./RotatableView";
 import { SpeakButton } from "./SpeakButton";
@@ -38,12 +37,10 @@ export function LargeTextScreen({
   renderContent,
 }: LargeTextScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { wakeLock } = useServices();
   const { bottom } = useSafeAreaInsets();
   const voiceId = useKoreanVoice();
   const [isLandscape, setIsLandscape] = useState(false);
-
-  useFocusEffect(useCallback(() => wakeLock.acquire(), [wakeLock]));
+  useWakeLock();
 
   return (
     <Screen sheet={sheet}>
@@ -67,9 +64,7 @@ export function LargeTextScreen({
       {!isLandscape && (
         <ActionBar>
           <ButtonRow>
-            {voiceId !== null && (
-              <SpeakButton key={spokenText} text={spokenText} voiceId={voiceId} />
-            )}
+            {voiceId !== null && <SpeakButton text={spokenText} voiceId={voiceId} />}
             {action}
           </ButtonRow>
         </ActionBar>

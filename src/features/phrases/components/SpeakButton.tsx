@@ -1,6 +1,6 @@
-import { useFocusEffect } from "expo-router";
+import { useIsFocused } from "expo-router";
 import Volume2 from "lucide-react-native/icons/volume-2";
-import { useCallback, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
@@ -11,12 +11,13 @@ interface SpeakButtonProps {
   voiceId: string;
 }
 
-/** Speech stops when the button unmounts or its screen loses focus. */
+/** Speech stops when `text` changes, the screen loses focus or the button unmounts. */
 export function SpeakButton({ text, voiceId }: SpeakButtonProps): ReactNode {
   const { t } = useTranslation();
   const { speechPlayer } = useServices();
+  const isFocused = useIsFocused();
 
-  useFocusEffect(useCallback(() => () => speechPlayer.stopSpeech(), [speechPlayer]));
+  useEffect(() => () => speechPlayer.stopSpeech(), [isFocused, speechPlayer, text]);
 
   return (
     <Button

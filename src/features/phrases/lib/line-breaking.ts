@@ -1,5 +1,7 @@
 import { estimateWidthEm } from "./text-width";
 
+/** A no-break space (U+00A0) is part of a word. */
+const WORD_PATTERN = /[\S\u00A0]+/g;
 /** 17 Hangul syllables. Anything wider is not a word but text that was typed without spaces. */
 const MAX_WORD_WIDTH_EM = 15;
 const SPACE_WIDTH_EM = estimateWidthEm(" ");
@@ -16,7 +18,7 @@ export interface TextSegment extends MeasuredText {
 
 /** Splits `text` into words, and a word wider than MAX_WORD_WIDTH_EM into characters. */
 export function splitIntoSegments(text: string): TextSegment[] {
-  const words = text.match(/\S+/g) ?? [];
+  const words = text.match(WORD_PATTERN) ?? [];
   return words.flatMap((word) => {
     const parts = estimateWidthEm(word) > MAX_WORD_WIDTH_EM ? Array.from(word) : [word];
     return parts.map((part, index) => ({

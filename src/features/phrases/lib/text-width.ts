@@ -4,7 +4,7 @@
  */
 const GLYPH_CLASSES = [
   { pattern: /[가-힣]/, widthEm: 0.88 },
-  { pattern: / /, widthEm: 0.23 },
+  { pattern: /[ \u00A0]/, widthEm: 0.23 },
   { pattern: /[ijlI.,:;!'’·]/, widthEm: 0.33 },
   { pattern: /[1frt()/–-]/, widthEm: 0.49 },
   { pattern: /[mwM]/, widthEm: 0.91 },
