@@ -25,8 +25,8 @@ preloaded-tmoney:
   method: card
   foreignCard: partial
   note:
-    en: A foreign card buys the preloaded card. Later top-ups need cash.
-    ko: 충전된 카드는 해외 카드로 살 수 있어요. 추가 충전은 현금만 돼요.
+    en: The T-money card costs {fare:tmoney-preloaded}, with {fare:tmoney-preloaded-credit} of credit. A foreign card buys it, but later top-ups need cash.
+    ko: 티머니 카드는 충전액 {fare:tmoney-preloaded-credit} 포함 {fare:tmoney-preloaded}이에요. 해외 카드로 살 수 있고, 추가 충전은 현금만 돼요.
   fallback:
     en: Buy a card at a convenience store and load it with cash.
     ko: 편의점에서 카드를 사서 현금으로 충전하세요.
@@ -36,10 +36,8 @@ tmoney-gate:
   method: transit_card
   foreignCard: partial
   note:
-    {
-      en: A foreign bank card does not open the gate.,
-      ko: 해외 신용카드로는 개찰구가 열리지 않아요.,
-    }
+    en: The fare comes off your T-money credit. A foreign bank card does not open the gate.
+    ko: 요금은 티머니 잔액에서 빠져요. 해외 카드로는 개찰구가 열리지 않아요.
   fallback:
     en: If the balance is too low, top up with cash at a machine.
     ko: 잔액이 부족하면 충전기에서 현금으로 충전하세요.
@@ -50,7 +48,7 @@ arex-single-ticket:
   foreignCard: partial
   note:
     en: A foreign card may work for a single ticket, but do not count on it.
-    ko: 1회용 카드는 해외 카드로 살 수도 있지만 안 될 수 있어요.
+    ko: 1회용 교통카드는 해외 카드 결제가 안 될 수도 있어요.
   fallback: &withdraw-cash
     en: Pay cash. Withdraw won at an ATM if you have none.
     ko: 현금으로 내세요. 없으면 ATM에서 찾으세요.
@@ -77,7 +75,7 @@ cash-subway-ticket:
 bus-ticket:
   method: card
   foreignCard: "yes"
-  note: { en: Counters and machines take cards., ko: 창구와 발매기에서 카드가 돼요. }
+  note: { en: Counters and machines take cards., ko: 창구와 발매기 모두 카드가 돼요. }
   fallback: *counter-or-cash
   sources: [korea-experience-bus-booking]
 

@@ -4,10 +4,6 @@ tmoney-card:
   krw: [3000, 5000]
   sources: [concierge-transit-facts]
 
-tmoney-preloaded-credit:
-  krw: 10000
-  sources: [concierge-transit-facts, nadri-airport-guide]
-
 tmoney-top-up:
   krw: [1000, 90000]
   sources: [nadri-airport-guide]

@@ -9,12 +9,12 @@ airport-exit:
           Near Seoul Station, or going on by KTX: take the Express train.
           In Hongdae, or on a budget: take the All-Stop train.
           In Myeongdong or Gangnam with big bags: take the airport bus.
-          Three or four people: a taxi can cost little more than the bus.
+          Four people: a taxi can cost little more than the bus.
         ko: |-
           서울역 근처에 묵거나 KTX로 갈아탄다면 직통열차를 타세요.
           홍대에 묵거나 교통비를 아끼려면 일반열차를 타세요.
           큰 짐을 들고 명동이나 강남에 간다면 공항버스를 타세요.
-          서너 명이라면 택시도 버스와 요금 차이가 크지 않아요.
+          네 명이라면 택시도 버스와 요금 차이가 크지 않아요.
       ranges:
         - label: { en: Express to Seoul Station, ko: 서울역행 직통열차 }
           fare: arex-express
@@ -89,6 +89,8 @@ airport-exit:
           서울행 일반택시는 제1터미널 6C·6D, 제2터미널 7C에서 타요. 미터 요금에 통행료를 더해 내요. 22:00~04:00에는 20%, 그중 23:00~02:00에는 40% 할증이 붙어요.
           인터내셔널 택시는 통행료를 포함한 정액 요금이에요. 온라인이나 데스크에서 예약하고, 타기 전에 총액을 확인하세요.
       ranges:
+        - label: { en: "Meter to central Seoul, by day", ko: 서울 도심까지 주간 미터 요금 }
+          fare: taxi-central-seoul
         - label: { en: Flat fare to Hongdae, ko: 홍대 정액 요금 }
           fare: international-taxi-zone-b
         - label: { en: Flat fare to Myeongdong, ko: 명동 정액 요금 }

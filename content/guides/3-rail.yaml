@@ -41,7 +41,7 @@ rail:
     - heading: { en: Book online, ko: 온라인으로 예매하기 }
       body:
         en: |-
-          Use Korail's English site or the Korail+ app. Sales open two months ahead, at 07:00 Korea time.
+          Use Korail's English site or the Korail+ app. For foreign visitors, sales open two months ahead, at 07:00 Korea time.
           The English site takes foreign cards, but some fail. After an error, look under MY TICKET before you pay again.
           Keep the email and password that you enter. You need them to open your ticket, and a screenshot or receipt is not a ticket.
         ko: |-

@@ -8,11 +8,11 @@ express-bus:
         en: |-
           From Incheon Airport, a direct bus saves you from carrying bags through Seoul. It is also the way to Sokcho, which has no KTX, and the backup when trains sell out.
           Traffic can add time, above all on weekends and holidays. Take the train if you must arrive on time.
-          Fares are for one adult and start at deluxe class by day. The top of a range is an estimate for premium class at night.
+          Fares rose in autumn 2026. These are for one adult and start at deluxe class by day. The top of a range is an estimate for premium class at night.
         ko: |-
           인천공항에서 바로 가는 버스를 타면 짐을 들고 서울을 거치지 않아도 돼요. KTX가 없는 속초에 갈 때나 열차가 매진됐을 때도 좋아요.
           주말과 공휴일에는 길이 막혀 더 걸릴 수 있어요. 시간을 꼭 맞춰야 한다면 열차를 타세요.
-          요금은 어른 1명, 주간 우등부터예요. 범위의 최고액은 심야 프리미엄 추정치예요.
+          요금은 2026년 가을 인상 후의 어른 1명 기준이에요. 최저액은 주간 우등, 최고액은 심야 프리미엄 추정치예요.
       ranges:
         - label: { en: Incheon Airport to Busan, ko: 인천공항에서 부산까지 }
           fare: bus-busan

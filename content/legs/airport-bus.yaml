@@ -18,7 +18,7 @@ bus-6015-myeongdong:
   checks:
     ride:
       - en: Myeong-dong Station comes last. For Lotte Hotel, get off at the ibis
-        ko: 명동역은 마지막에 서요. 롯데호텔은 이비스호텔 정류장에서 내리세요
+        ko: 명동역은 마지막에 서요. 롯데호텔에 가려면 이비스호텔 정류장에서 내리세요
   figureSources: [koreatrip-myeongdong-bus]
 
 bus-6002-hongdae:
@@ -45,7 +45,7 @@ bus-6702-dongdaemun:
   line: bus-6702
   to: stop-ddp
   # Estimate: bus-6001-seoul-station plus 10 stops at 1.5 to 2 min.
-  minutes: [80, 115]
+  minutes: [75, 120]
   checks:
     ride:
       - *stop-not-last

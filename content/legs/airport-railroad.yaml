@@ -39,6 +39,23 @@ all-stop-gimpo:
   minutes: [38, 45]
   figureSources: [seoul-metro-transfer-data]
 
+# For a trip that ends at Gimpo, which the final train of the night also reaches.
+all-stop-icn-t1-gimpo-airport:
+  line: arex-all-stop
+  to: arex-gimpo
+  toward: { en: Seoul Station, ko: 서울역 }
+  minutes: [38, 45]
+  hours: ["05:14", "23:56"]
+  figureSources: [seoul-metro-transfer-data]
+
+all-stop-icn-t2-gimpo-airport:
+  line: arex-all-stop
+  to: arex-gimpo
+  toward: { en: Seoul Station, ko: 서울역 }
+  minutes: [38, 45]
+  hours: ["05:08", "23:50"]
+  figureSources: [seoul-metro-transfer-data]
+
 all-stop-gyeyang:
   line: arex-all-stop
   to: arex-gyeyang

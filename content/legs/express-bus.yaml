@@ -34,6 +34,10 @@ express-bus-gwangju:
   minutes: [200, 230]
   fare: express-bus-gwangju
   hours: ["05:30", "26:00"]
+  checks:
+    buy:
+      - en: Korea has two Gwangjus. The ticket must say 유·스퀘어, not 경기
+        ko: 광주는 두 곳이에요. 표가 ‘경기’가 아닌 ‘유·스퀘어’인지 확인하세요
   figureSources: [national-express-bus-data]
 
 express-bus-jeonju:
@@ -43,10 +47,6 @@ express-bus-jeonju:
   minutes: [160, 185]
   fare: express-bus-jeonju
   hours: ["05:30", "24:00"]
-  checks:
-    ride:
-      - en: The intercity terminal is another building on the same road
-        ko: 시외버스터미널은 같은 길의 다른 건물이에요
   figureSources: [national-express-bus-data]
 
 express-bus-gyeongju:
@@ -56,6 +56,11 @@ express-bus-gyeongju:
   minutes: [210, 240]
   fare: express-bus-gyeongju
   hours: ["06:50", "22:00"]
+  checks:
+    buy:
+      - &long-headway-check
+        en: Buses can be over two hours apart. Check the time first
+        ko: 배차 간격이 2시간을 넘기도 해요. 시각부터 확인하세요
   figureSources: [national-express-bus-data]
 
 express-bus-gangneung:
@@ -98,6 +103,9 @@ express-bus-chuncheon:
   minutes: [90, 105]
   fare: express-bus-chuncheon
   hours: ["06:50", "21:00"]
+  checks:
+    buy:
+      - *long-headway-check
   figureSources: [national-express-bus-data]
 
 dong-seoul-bus-sokcho:

@@ -38,8 +38,8 @@ bus-n6000-gangnam:
   minutes: [70, 80]
   checks:
     ride:
-      - en: "This is not Gangnam Station: take a taxi for the last 2 to 3 km"
-        ko: 강남역이 아니에요. 남은 2~3km는 택시를 타세요
+      - en: Gangnam Station is 2 to 3 km further. A taxi there is not in this fare
+        ko: 강남역까지는 택시로 2~3km 더 가야 해요. 택시비는 별도예요
   figureSources: [nadri-airport-guide]
 
 bus-n6701-dongdaemun:

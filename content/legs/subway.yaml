@@ -10,8 +10,8 @@ line-4-seoul-myeongdong:
   checks:
     ride:
       - &trains-buramsan-jinjeop
-        en: Trains for Buramsan (불암산) or Jinjeop (진접) go your way
-        ko: 불암산행이나 진접행을 타세요
+        en: Take any train from this platform. Most are for Buramsan (불암산) or Jinjeop (진접)
+        ko: 이 방면 열차는 모두 가요. 대부분 불암산행이나 진접행이에요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-4-seoul-chungmuro:
@@ -45,6 +45,11 @@ line-1-seoul-yongsan:
   minutes: [5, 6]
   hours: ["05:19", "24:12"]
   weekendHours: ["05:20", "24:07"]
+  checks:
+    ride:
+      - &any-line-1-train
+        en: Trains show many destinations, but all from this platform go there
+        ko: 행선지는 여러 곳이지만 이 방면 열차는 모두 가요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-1-yongsan-noryangjin:
@@ -54,6 +59,9 @@ line-1-yongsan-noryangjin:
   minutes: [3, 4]
   hours: ["05:24", "24:18"]
   weekendHours: ["05:25", "24:13"]
+  checks:
+    ride:
+      - *any-line-1-train
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-2-sports-complex-jamsil:
@@ -86,10 +94,9 @@ line-3-chungmuro-bus-terminal:
   weekendHours: ["05:39", "23:38"]
   checks:
     ride:
-      - &trains-ogeum-suseo {
-          en: Trains for Ogeum (오금) or Suseo (수서) go your way,
-          ko: 오금행이나 수서행을 타세요,
-        }
+      - &trains-ogeum-suseo
+        en: Trains for Ogeum (오금) or Suseo (수서) go there. For any other, ask first
+        ko: 오금행과 수서행은 모두 가요. 다른 열차는 타기 전에 물어보세요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-3-chungmuro-suseo:
@@ -123,6 +130,10 @@ line-3-bus-terminal-gyodae:
   minutes: [2, 3]
   hours: ["05:36", "24:49"]
   weekendHours: ["05:36", "23:53"]
+  checks:
+    ride:
+      - en: It is the very next station, announced in Korean as Gyodae
+        ko: 교대역은 바로 다음 역이에요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-3-suseo-bus-terminal:
@@ -132,6 +143,10 @@ line-3-suseo-bus-terminal:
   minutes: 21
   hours: ["05:22", "24:32"]
   weekendHours: ["05:25", "23:33"]
+  checks:
+    ride:
+      - en: Trains for Ogeum (오금) go the wrong way
+        ko: 오금행은 반대 방향이에요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-5-gongdeok-jongno-3-ga:
@@ -144,8 +159,8 @@ line-5-gongdeok-jongno-3-ga:
   checks:
     ride:
       - &trains-hanam-geomdansan
-        en: Trains for Hanam Geomdansan (하남검단산) or Macheon (마천) both go your way
-        ko: 하남검단산행과 마천행 모두 가요
+        en: Trains for Hanam Geomdansan or Macheon both go there. Late ones for Aeogae or Hwagok do not
+        ko: 하남검단산행과 마천행 모두 가요. 늦은 밤의 애오개행과 화곡행은 안 가요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-5-gimpo-jongno-3-ga:
@@ -164,13 +179,13 @@ line-6-gongdeok-itaewon:
   line: seoul-6
   from: seoul-6-gongdeok
   to: seoul-6-itaewon
-  minutes: 7
+  minutes: [7, 8]
   hours: ["05:34", "24:40"]
   weekendHours: ["05:34", "23:51"]
   checks:
     ride:
-      - en: Trains for Bonghwasan (봉화산) or Sinnae (신내) go your way
-        ko: 봉화산행이나 신내행을 타세요
+      - en: Take any train from this platform. Most are for Bonghwasan (봉화산) or Sinnae (신내)
+        ko: 이 방면 열차는 모두 가요. 대부분 봉화산행이나 신내행이에요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 line-9-gimpo-bus-terminal:
@@ -179,7 +194,7 @@ line-9-gimpo-bus-terminal:
   to: seoul-9-bus-terminal
   toward: { en: VHS Medical Center, ko: 중앙보훈병원 }
   # Express (estimate: 35 min x 8 / 9 stops) to local.
-  minutes: [31, 45]
+  minutes: [31, 46]
   hours: ["05:30", "24:09"]
   weekendHours: ["05:30", "23:05"]
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data, rail-map-line-data]
@@ -201,7 +216,7 @@ line-9-gimpo-bongeunsa:
   to: seoul-9-bongeunsa
   toward: { en: VHS Medical Center, ko: 중앙보훈병원 }
   # Express to local.
-  minutes: [41, 56]
+  minutes: [41, 58]
   hours: ["05:30", "23:56"]
   weekendHours: ["05:30", "22:51"]
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data, rail-map-line-data]
@@ -212,7 +227,7 @@ line-9-gimpo-sports-complex:
   to: seoul-9-sports-complex
   toward: { en: VHS Medical Center, ko: 중앙보훈병원 }
   # Express to local.
-  minutes: [44, 59]
+  minutes: [44, 61]
   hours: ["05:30", "23:56"]
   weekendHours: ["05:30", "22:51"]
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data, rail-map-line-data]
@@ -227,7 +242,7 @@ line-9-noryangjin-bus-terminal:
   weekendHours: ["05:34", "23:38"]
   checks:
     ride:
-      - { en: An express train also stops there, ko: 급행열차도 서요 }
+      - { en: Express and local trains both stop there, ko: 급행과 일반열차 모두 서요 }
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
 incheon-1-central-park:
@@ -248,45 +263,67 @@ light-rail-sasang:
   from: light-rail-gimhae-airport
   to: light-rail-sasang
   toward: { en: Sasang, ko: 사상 }
-  # 4 min running, plus up to half a minute at each stop. No dated source gives the hours in Busan.
-  minutes: [4, 6]
-  figureSources: [rail-portal-run-times]
+  minutes: [7, 8]
+  hours: ["05:33", "24:09"]
+  checks:
+    ride:
+      - en: Trains for Kaya Univ. (가야대) go the wrong way
+        ko: 가야대행은 반대 방향이에요
+  figureSources: [busan-rail-timetable]
 
 busan-2-seomyeon:
   line: busan-2
   from: busan-2-sasang
   to: busan-2-seomyeon
   toward: { en: Jangsan, ko: 장산 }
-  # 16 min running + 8 x 0.5.
-  minutes: [16, 20]
+  minutes: [14, 16]
+  hours: ["05:22", "24:02"]
   fare: busan-one-zone
-  figureSources: [rail-portal-run-times]
+  checks:
+    ride:
+      - &jangsan-not-yangsan
+        en: You want Jangsan (장산). Yangsan (양산) looks alike and is the other way
+        ko: 장산 방면이에요. 이름이 비슷한 양산은 반대 방향이에요
+  figureSources: [busan-rail-timetable]
 
 busan-2-haeundae:
   line: busan-2
   from: busan-2-sasang
   to: busan-2-haeundae
   toward: { en: Jangsan, ko: 장산 }
-  # Estimate: 24 stops at 2 to 2.5 min.
-  minutes: [48, 60]
+  minutes: [45, 48]
+  hours: ["05:22", "23:45"]
   fare: busan-two-zones
-  figureSources: [rail-portal-run-times]
+  checks:
+    ride:
+      - *jangsan-not-yangsan
+  figureSources: [busan-rail-timetable]
 
 busan-1-busan-station:
   line: busan-1
   from: busan-1-seomyeon
   to: busan-1-busan-station
-  # 10 min running + 6 x 0.5.
-  minutes: [10, 13]
-  figureSources: [rail-portal-run-times]
+  toward: { en: Dadaepo Beach, ko: 다대포해수욕장 }
+  minutes: [11, 12]
+  hours: ["05:37", "24:00"]
+  checks:
+    ride:
+      - &not-nopo
+        en: Trains for Nopo (노포) go the wrong way
+        ko: 노포행은 반대 방향이에요
+  figureSources: [busan-rail-timetable]
 
 busan-1-nampo:
   line: busan-1
   from: busan-1-seomyeon
   to: busan-1-nampo
-  # 14 min running + 8 x 0.5.
-  minutes: [14, 18]
-  figureSources: [rail-portal-run-times]
+  toward: { en: Dadaepo Beach, ko: 다대포해수욕장 }
+  minutes: [15, 16]
+  hours: ["05:37", "24:00"]
+  checks:
+    ride:
+      - *not-nopo
+  figureSources: [busan-rail-timetable]
 
 line-1-seoul-suwon:
   line: seoul-1
@@ -297,6 +334,6 @@ line-1-seoul-suwon:
   weekendHours: ["05:20", "23:19"]
   checks:
     ride:
-      - en: The line splits. Take a train for Seodongtan, Cheonan or Sinchang, not Incheon
-        ko: 인천행이 아니라 서동탄·천안·신창행을 타세요
+      - en: The line splits. Take a train for Byeongjeom, Seodongtan, Cheonan or Sinchang, not Incheon
+        ko: 인천행이 아니라 병점·서동탄·천안·신창행을 타세요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]

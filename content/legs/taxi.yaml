@@ -94,7 +94,7 @@ taxi-seoul-dongdaemun:
   line: seoul-taxi
   to: seoul-4-ddp
   # Estimate: Line 4 takes 8 min; up to about three times that in traffic.
-  minutes: [5, 25]
+  minutes: [10, 25]
   fare: taxi-short-ride
   figureSources: [korea-trip-hub-fares]
 

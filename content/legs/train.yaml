@@ -109,6 +109,9 @@ ktx-suseo-jeonju:
   fare: ktx-suseo-jeonju
   departures: ["06:39", "10:20", "13:09", "19:08"]
   checks:
+    reserve:
+      - en: Only four trains run a day, so the wait can be hours
+        ko: 하루 네 편뿐이라 몇 시간 기다릴 수도 있어요
     ride:
       - *brief-stop
   figureSources: [korail-timetable]
@@ -168,7 +171,7 @@ itx-seoul-suwon:
   hours: ["05:54", "22:24"]
   checks:
     ride:
-      - &stop-not-last { en: Your stop is not the last one, ko: 종점이 아니니 지나치지 마세요 }
+      - &stop-not-last { en: Your stop is not the last one, ko: 종착역이 아니니 지나치지 마세요 }
   figureSources: [national-train-data]
 
 itx-seoul-pyeongtaek:

@@ -56,6 +56,11 @@ bus-6011:
       stop-gyeongbokgung-stn-exit-7,
       stop-anguk,
     ]
+  checks:
+    buy:
+      - &long-headway-check
+        en: Buses can be almost an hour apart. Check the time first
+        ko: 배차 간격이 1시간 가까이 되기도 해요. 시각부터 확인하세요
   figureSources: [airport-bus-data]
 
 bus-6015:
@@ -113,6 +118,9 @@ bus-6020:
       stop-provista-hotel,
       stop-gangnam,
     ]
+  checks:
+    buy:
+      - *long-headway-check
   figureSources: [airport-bus-data]
 
 bus-6103:
@@ -126,6 +134,9 @@ bus-6103:
     icn-t1: { station: stop-icn-t1, bay: "7A", hours: ["06:00", "23:30"] }
     icn-t2: { station: stop-icn-t2, bay: "21", hours: ["05:40", "23:10"], extraMinutes: 20 }
   stops: [stop-icn-t2, stop-icn-t1, stop-samseong, stop-coex-city-airport]
+  checks:
+    buy:
+      - *long-headway-check
   figureSources: [airport-bus-data]
 
 bus-6702:
@@ -157,6 +168,9 @@ bus-6702:
       stop-gwanghui-dong,
       stop-ddp,
     ]
+  checks:
+    buy:
+      - *long-headway-check
   figureSources: [airport-bus-data]
 
 bus-6705a:
@@ -170,6 +184,9 @@ bus-6705a:
     icn-t1: { station: stop-icn-t1, bay: "4A", hours: ["05:20", "23:15"] }
     icn-t2: { station: stop-icn-t2, bay: "19", hours: ["05:00", "22:55"], extraMinutes: 20 }
   stops: [stop-icn-t2, stop-icn-t1, stop-jamsil-lotte-world]
+  checks:
+    buy:
+      - *long-headway-check
   figureSources: [airport-bus-data]
 
 bus-6777:
@@ -227,6 +244,7 @@ bus-6770:
   color: "#7A5A32"
   contact: korail
   fare: bus-6770
+  headwayMinutes: 30
   boarding:
     icn-t1: { station: stop-icn-t1, bay: "8B", hours: ["06:25", "22:25"] }
     icn-t2: { station: stop-icn-t2, bay: "45", hours: ["06:00", "22:00"], extraMinutes: 25 }
@@ -313,10 +331,11 @@ bus-8864:
   figureSources: [airport-bus-data]
 
 gimhae-limousine-1:
-  name: { en: Airport Limousine 1, ko: 공항리무진 1번 }
+  name: { en: Airport Limousine 1, ko: 1번 공항리무진 }
   badge: { en: Limousine 1, ko: 리무진 1 }
   mode: airport_bus
   color: "#7A5A32"
+  contact: gimhae-limousine
   fare: gimhae-limousine-1
   boarding:
     pus: { station: stop-gimhae, bay: "3", hours: ["07:10", "21:40"] }
@@ -328,10 +347,11 @@ gimhae-limousine-1:
   sources: [go2busan-haeundae]
 
 gimhae-limousine-2:
-  name: { en: Airport Limousine 2, ko: 공항리무진 2번 }
+  name: { en: Airport Limousine 2, ko: 2번 공항리무진 }
   badge: { en: Limousine 2, ko: 리무진 2 }
   mode: airport_bus
   color: "#7A5A32"
+  contact: gimhae-limousine
   fare: gimhae-limousine-2
   boarding:
     pus: { station: stop-gimhae, bay: "3", hours: ["07:20", "21:30"] }

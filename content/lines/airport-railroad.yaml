@@ -5,6 +5,8 @@ arex-express:
   color: "#F08C1E"
   contact: arex-lost-items
   fare: arex-express
+  # 28 trains each way in 17.4 hours.
+  headwayMinutes: 40
   boarding:
     icn-t1: { station: arex-icn-t1, hours: ["05:24", "22:48"] }
     icn-t2: { station: arex-icn-t2, hours: ["05:16", "22:40"], extraMinutes: 8 }

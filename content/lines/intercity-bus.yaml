@@ -52,9 +52,12 @@ bus-busan:
       extraMinutes: 20
   stops: [stop-icn-t2, stop-icn-t1, terminal-busan, terminal-haeundae]
   checks:
+    buy:
+      - en: For the Central Terminal at Nopo, ask for 부산동부 instead
+        ko: 노포동 종합터미널에 가려면 ‘부산동부’ 표를 사세요
     ride:
       - en: For the Central Terminal at Nopo, get off one stop early
-        ko: 노포동 종합터미널은 한 정류장 먼저 내리세요
+        ko: 노포동 종합터미널에 가려면 한 정류장 먼저 내리세요
   figureSources: [airport-bus-data]
 
 bus-daegu:
@@ -75,7 +78,7 @@ bus-daegu:
         }
     buy:
       - en: Ask for the non-stop bus. Your ticket may say 대구동부
-        ko: 직통을 달라고 하세요. 표에는 ‘대구동부’로 적힐 수 있어요
+        ko: 직통 버스 표를 사세요. 표에는 ‘대구동부’로 적힐 수 있어요
   figureSources: [airport-bus-data]
 
 bus-daejeon:

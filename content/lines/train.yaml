@@ -14,8 +14,8 @@ ktx-suseo:
   contact: korail
   checks:
     reserve:
-      - en: These were the SRT trains. They now sell as KTX
-        ko: 예전 SRT 열차로, 지금은 KTX로 판매해요
+      - en: The ticket must start at Suseo. These former SRT trains now sell as KTX
+        ko: 출발역이 수서인지 확인하세요. 예전 SRT로, 지금은 KTX로 판매해요
   sources: [epickor-srt-merger]
 
 itx:

@@ -8,19 +8,19 @@ way-to-arex:
 
 buy-tmoney:
   en: Where can I buy a preloaded T-money card?
-  ko: 충전된 티머니 카드는 어디서 살 수 있어요?
+  ko: 충전된 티머니 카드는 어디서 살 수 있나요?
   category: step
   answers: [right-here, use-machine, sold-out, follow-me]
 
 is-all-stop-gate:
   en: Is this the gate for the All-Stop train?
-  ko: 여기가 일반열차 타는 곳 맞아요?
+  ko: 여기가 일반열차 타는 곳 맞나요?
   category: step
   answers: ["yes", other-side, follow-me]
 
 is-express-gate:
   en: Is this the gate for the Express train?
-  ko: 여기가 직통열차 타는 곳 맞아요?
+  ko: 여기가 직통열차 타는 곳 맞나요?
   category: step
   answers: ["yes", other-side, follow-me]
 
@@ -36,7 +36,7 @@ ticket-to:
 
 line-ticket:
   en: "{line}, one ticket to {to}, please."
-  ko: "{line} {to}까지 한 장 주세요."
+  ko: "{to} 가는 {line} 표 한 장 주세요."
   category: step
 
 train-ticket:
@@ -53,13 +53,13 @@ single-ticket:
 
 train-to:
   en: Does this train stop at {to}?
-  ko: 이 열차 {to}에 서요?
+  ko: 이 열차 {to}에 서나요?
   category: step
-  answers: ["yes", other-side, next-one]
+  answers: ["yes", "no", other-side]
 
 change-to:
   en: Where do I change to {line}?
-  ko: "{line|으로/로} 갈아타려면 어디로 가야 해요?"
+  ko: "{line|으로/로} 갈아타려면 어디로 가야 하나요?"
   category: step
   answers: [straight-ahead, upstairs, downstairs, follow-me]
 
@@ -83,7 +83,7 @@ way-to-trains:
 
 way-to-my-train:
   en: Where do I board the train on this ticket?
-  ko: 이 표에 적힌 열차는 어디서 타요?
+  ko: 이 표에 적힌 열차는 어디서 타나요?
   category: step
   answers: [right-here, downstairs, show-ticket, follow-me]
 
@@ -101,7 +101,7 @@ way-to-address:
 
 way-to-check-in:
   en: Which way is check-in for this flight?
-  ko: 이 항공편 체크인은 어디서 해요?
+  ko: 이 항공편 체크인은 어디서 하나요?
   category: step
   answers: [straight-ahead, upstairs, downstairs, follow-me]
 
@@ -119,13 +119,13 @@ way-to-taxis:
 
 is-bay:
   en: "{line}: does it leave from here?"
-  ko: "{line} 여기서 타는 거 맞아요?"
+  ko: "{line} 여기서 타나요?"
   category: step
-  answers: ["yes", "no", next-one, follow-me]
+  answers: ["yes", "no", follow-me]
 
 is-my-bus:
   en: Is this the bus on my ticket?
-  ko: 이 표로 타는 버스 맞아요?
+  ko: 이 표로 타는 버스 맞나요?
   category: step
   answers: ["yes", "no", next-one, follow-me]
 

@@ -30,7 +30,7 @@ stuck-no-taxi:
 
 stuck-wrong-direction:
   en: I came in on the wrong side. Can I cross to the other platform?
-  ko: 방향을 잘못 들어왔어요. 반대편으로 갈 수 있을까요?
+  ko: 반대 방향으로 들어왔어요. 건너편으로 갈 수 있을까요?
   category: stuck
   situation: train
   answers: ["yes", upstairs, downstairs, tap-again, follow-me]
@@ -107,7 +107,7 @@ stuck-check-ticket:
 
 stuck-blocked-way-to-taxi:
   en: The way is closed. How do I get to the taxi stand?
-  ko: 길이 막혀 있어요. 택시 승강장은 어떻게 가나요?
+  ko: 통로가 막혀 있어요. 택시 승강장은 어떻게 가나요?
   category: stuck
   situation: taxi
   answers: [straight-ahead, to-the-left, to-the-right, upstairs, downstairs, follow-me]

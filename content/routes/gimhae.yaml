@@ -4,8 +4,10 @@ pus-seomyeon-rail:
   title: { en: Light rail and metro, ko: 경전철 + 지하철 }
   segments:
     - { use: light-rail-boarding, fare: busan-one-zone }
+    - { use: subway-gate }
     - { use: subway-train, leg: light-rail-sasang }
     - { use: sasang-change }
+    - { use: subway-gate }
     - { use: subway-train, leg: busan-2-seomyeon }
     - { use: any-exit }
 
@@ -15,8 +17,10 @@ pus-haeundae-rail:
   title: { en: Light rail and metro, ko: 경전철 + 지하철 }
   segments:
     - { use: light-rail-boarding, fare: busan-one-zone }
+    - { use: subway-gate }
     - { use: subway-train, leg: light-rail-sasang }
     - { use: sasang-change }
+    - { use: subway-gate }
     - { use: subway-train, leg: busan-2-haeundae }
     - { use: any-exit }
 
@@ -26,8 +30,10 @@ pus-busan-station-rail:
   title: { en: Light rail and metro, ko: 경전철 + 지하철 }
   segments:
     - { use: light-rail-boarding, fare: busan-one-zone }
+    - { use: subway-gate }
     - { use: subway-train, leg: light-rail-sasang }
     - { use: sasang-change, fare: busan-two-zones, ticketStop: busan-1-busan-station }
+    - { use: subway-gate }
     - { use: subway-train, leg: busan-2-seomyeon }
     - { use: change }
     - { use: subway-train, leg: busan-1-busan-station }
@@ -39,8 +45,10 @@ pus-nampo-rail:
   title: { en: Light rail and metro, ko: 경전철 + 지하철 }
   segments:
     - { use: light-rail-boarding, fare: busan-one-zone }
+    - { use: subway-gate }
     - { use: subway-train, leg: light-rail-sasang }
     - { use: sasang-change, fare: busan-two-zones, ticketStop: busan-1-nampo }
+    - { use: subway-gate }
     - { use: subway-train, leg: busan-2-seomyeon }
     - { use: change }
     - { use: subway-train, leg: busan-1-nampo }

@@ -2,8 +2,9 @@ gmp-seoul-station-all-stop:
   hubs: [gmp]
   area: seoul-station
   segments:
-    - { use: gmp-to-rail }
+    - { use: gmp-to-arex }
     - { use: arex-single-ticket, fare: all-stop-gmp-seoul-station }
+    - { use: subway-gate }
     - { use: all-stop-train, leg: all-stop-gmp-seoul-station }
     - { use: station-exit }
 
@@ -11,8 +12,9 @@ gmp-hongdae-all-stop:
   hubs: [gmp]
   area: hongdae
   segments:
-    - { use: gmp-to-rail }
+    - { use: gmp-to-arex }
     - { use: arex-single-ticket, fare: all-stop-gmp-hongdae }
+    - { use: subway-gate }
     - { use: all-stop-train, leg: all-stop-gmp-hongik }
     - { use: station-exit }
 
@@ -20,8 +22,9 @@ gmp-myeongdong-all-stop:
   hubs: [gmp]
   area: myeongdong
   segments:
-    - { use: gmp-to-rail }
+    - { use: gmp-to-arex }
     - { use: arex-single-ticket, fare: all-stop-gmp-central, ticketStop: seoul-4-myeongdong }
+    - { use: subway-gate }
     - { use: all-stop-train, leg: all-stop-gmp-seoul-station }
     - { use: seoul-station-change }
     - { use: subway-train, leg: line-4-seoul-myeongdong }
@@ -31,8 +34,9 @@ gmp-dongdaemun-all-stop:
   hubs: [gmp]
   area: dongdaemun
   segments:
-    - { use: gmp-to-rail }
+    - { use: gmp-to-arex }
     - { use: arex-single-ticket, fare: all-stop-gmp-central, ticketStop: seoul-4-ddp }
+    - { use: subway-gate }
     - { use: all-stop-train, leg: all-stop-gmp-seoul-station }
     - { use: seoul-station-change }
     - { use: subway-train, leg: line-4-seoul-ddp }
@@ -42,8 +46,9 @@ gmp-itaewon-all-stop:
   hubs: [gmp]
   area: itaewon
   segments:
-    - { use: gmp-to-rail }
+    - { use: gmp-to-arex }
     - { use: arex-single-ticket, fare: all-stop-gmp-central, ticketStop: seoul-6-itaewon }
+    - { use: subway-gate }
     - { use: all-stop-train, leg: all-stop-gmp-gongdeok }
     - { use: gongdeok-change }
     - { use: subway-train, leg: line-6-gongdeok-itaewon }
@@ -55,6 +60,7 @@ gmp-jongno-line-5:
   segments:
     - { use: gmp-to-rail }
     - { use: subway-single-ticket, fare: subway-15-to-30-km }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-5-gimpo-jongno-3-ga }
     - { use: station-exit }
 
@@ -64,6 +70,7 @@ gmp-gangnam-line-9:
   segments:
     - { use: gmp-to-rail }
     - { use: cash-subway-ticket, fare: subway-15-to-30-km }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-9-gimpo-sinnonhyeon }
     - { use: station-exit }
 
@@ -73,6 +80,7 @@ gmp-coex-line-9:
   segments:
     - { use: gmp-to-rail }
     - { use: cash-subway-ticket, fare: subway-15-to-30-km }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-9-gimpo-bongeunsa }
     - { use: station-exit }
 

@@ -11,8 +11,8 @@ icn-t1-to-rail:
       checks:
         - en: Head for the middle of the hall, by doors 7 and 8
           ko: 입국장 가운데 7·8번 출입구 쪽으로 가세요
-        - en: Facing the Transportation Center, All-Stop is left and Express is right
-          ko: 교통센터를 바라보고 왼쪽이 일반열차, 오른쪽이 직통열차예요
+        - en: Yours is the {line}. Facing the Transportation Center, All-Stop is left and Express is right
+          ko: "{line|을/를} 타세요. 교통센터를 바라보고 왼쪽이 일반, 오른쪽이 직통이에요"
       sign: { en: Airport Railroad, ko: 공항철도 }
       phrase: way-to-arex
       minutes: [7, 10]
@@ -35,8 +35,8 @@ icn-t2-to-rail:
       checks:
         - en: In the arrivals hall the signs say Rail, Bus
           ko: 입국장 표지판에는 ‘철도, 버스’라고 적혀 있어요
-        - en: Blue gates are All-Stop. Orange gates are Express
-          ko: 파란색 개찰구는 일반열차, 주황색은 직통열차예요
+        - en: Yours is the {line}. All-Stop gates are blue and Express gates are orange
+          ko: "{line|을/를} 타세요. 파란색 개찰구는 일반, 주황색은 직통이에요"
       sign: { en: Airport Railroad, ko: 공항철도 }
       phrase: way-to-arex
       minutes: [5, 10]
@@ -56,7 +56,8 @@ express-train:
         en: Buy an Express ticket at an orange machine
         ko: 주황색 발매기에서 직통열차 표를 사세요
       checks:
-        - { en: The ticket is for one departure and one seat, ko: 열차 시각과 좌석이 정해진 표예요 }
+        - en: Trains are about 40 minutes apart, and the ticket is for one of them only
+          ko: 열차는 약 40분 간격이고, 표에 적힌 열차만 탈 수 있어요
         - en: Swap a reseller's voucher for a ticket before the gate
           ko: 여행사 바우처는 먼저 승차권으로 바꾸세요
       sign: { en: Express Train Tickets, ko: 직통열차 표 사는 곳 }
@@ -102,9 +103,10 @@ all-stop-gate:
         en: Buy a preloaded T-money card at a station machine
         ko: 역 발매기에서 충전된 티머니 카드를 사세요
       checks:
-        - en: It costs {fare:tmoney-preloaded}, and its credit covers this ride. One card per person
-          ko: 가격은 {fare:tmoney-preloaded}이고 충전액으로 이 구간을 탈 수 있어요. 한 사람에 한 장씩 필요해요
+        - en: Buy one per person. Its credit covers this ride, and you keep the rest
+          ko: 한 사람에 한 장씩 사세요. 이번 요금은 충전액으로 내고, 남은 돈은 계속 쓸 수 있어요
         - { en: Skip this if you have a loaded T-money card, ko: 충전된 티머니가 있으면 건너뛰세요 }
+      sign: { en: T-money, ko: 티머니 }
       phrase: buy-tmoney
       minutes: [3, 5]
       payment: preloaded-tmoney
@@ -132,9 +134,6 @@ all-stop-train:
     ride:
       type: ride
       instruction: { en: "Ride to {to}", ko: "{to}까지 타고 가세요" }
-      checks:
-        - en: Get ready after {previousStop}
-          ko: "{previousStop|을/를} 지나면 내릴 준비를 하세요"
       sign: { en: "For {toward}", ko: "{toward} 방면", variant: platform }
       phrase: train-to
       pins: [from, to]
@@ -144,7 +143,7 @@ gmp-to-rail:
     walk-to-rail:
       type: walk
       scope: line
-      instruction:
+      instruction: &walk-to-gimpo-station
         en: Follow the Subway signs to Gimpo Airport Station
         ko: 지하철 표지판을 따라 김포공항역으로 가세요
       checks:
@@ -154,9 +153,25 @@ gmp-to-rail:
       phrase: way-to-line
       minutes: [10, 15]
       pins: [from, hub]
-  stepFreeNote:
+  stepFreeNote: &gimpo-elevators
     en: "Gimpo: elevators near Exits 3 and 4. Terminal passage not confirmed."
     ko: "김포공항역: 3·4번 출구 근처 엘리베이터. 청사 통로는 미확인."
+  sources: [guide-h-gimpo]
+
+gmp-to-arex:
+  steps:
+    walk-to-rail:
+      type: walk
+      scope: line
+      instruction: *walk-to-gimpo-station
+      checks:
+        - en: Several lines meet here. Yours is the Airport Railroad (AREX), in blue
+          ko: 여러 노선이 지나요. 파란색 공항철도 표지판을 찾으세요
+      sign: { en: Subway, ko: 지하철 }
+      phrase: way-to-arex
+      minutes: [10, 15]
+      pins: [from, hub]
+  stepFreeNote: *gimpo-elevators
   sources: [guide-h-gimpo]
 
 arex-single-ticket:
@@ -167,11 +182,12 @@ arex-single-ticket:
         en: Buy a single ticket to {ticketStop}
         ko: "{ticketStop}까지 가는 1회용 교통카드를 사세요"
       checks:
-        - en: With a loaded T-money card, just tap in
-          ko: 충전된 티머니가 있으면 바로 찍고 들어가세요
+        - en: Skip this if you have a loaded T-money card
+          ko: 충전된 티머니가 있으면 건너뛰세요
         - en: A {fare:single-ticket-deposit} deposit is added. Get it back at a refund machine after the exit gate
-          ko: 보증금 {fare:single-ticket-deposit}은 도착역 개찰구 밖 환급기에서 돌려받아요
+          ko: 보증금 {fare:single-ticket-deposit}이 붙어요. 도착역 환급기에서 돌려받으세요
+      sign: { en: Tickets, ko: 표 사는 곳 }
       phrase: single-ticket
-      minutes: [5, 15]
+      minutes: [2, 5]
       payment: arex-single-ticket
       chargesFare: true

@@ -8,7 +8,8 @@ icn-t1-to-bus:
       instruction: { en: Go to a bus ticket counter on 1F, ko: 1층 버스 매표소로 가세요 }
       checks:
         - { en: Indoor counters are by doors 4 and 9, ko: "실내 매표소는 4번, 9번 출입구 옆이에요" }
-      sign: { en: BUS TICKETS, ko: 버스매표소 }
+        - { en: "Buy first, then go outside to the bays", ko: 표부터 사고 밖의 승차장으로 가세요 }
+      sign: &bus-tickets-sign { en: BUS TICKETS, ko: 버스매표소 }
       phrase: way-to-bus-tickets
       minutes: [2, 5]
       pins: [hub]
@@ -41,6 +42,7 @@ airport-bus-boarding:
       instruction: { en: "Buy a ticket to {to}", ko: "{to}까지 가는 표를 사세요" }
       checks:
         - { en: "{line} is the one you need", ko: "{line} 표인지 확인하세요" }
+      sign: *bus-tickets-sign
       phrase: line-ticket
       minutes: [2, 5]
       payment: bus-ticket
@@ -50,12 +52,9 @@ airport-bus-boarding:
       scope: line
       instruction: { en: "Wait at bay {bay}", ko: "{bay}번 승차장에서 기다리세요" }
       checks:
-        - &bays-can-change {
-            en: "Bays can change, so check your ticket",
-            ko: 표에 적힌 승차장을 확인하세요,
-          }
+        - &ticket-bay-check { en: Check the bay on your ticket, ko: 표의 승차장을 확인하세요 }
         - en: Tell staff your stop, and keep the bag tag
-          ko: 내릴 곳을 말하고 수하물 표를 받으세요
+          ko: 내릴 곳을 말하고 수하물표를 받으세요
       sign: { en: Airport Bus, ko: 공항버스, variant: bay }
       boardingPoint: { en: "Bay {bay}", ko: "{bay}번 승차장" }
       phrase: is-bay
@@ -76,10 +75,7 @@ airport-bus:
       scope: line
       instruction: &exit-instruction { en: Get off and collect your bags, ko: 내려서 짐을 찾으세요 }
       checks:
-        - &belongings-check {
-            en: Check your seat before the bus leaves,
-            ko: 두고 내린 물건이 없는지 확인하세요,
-          }
+        - &belongings-check { en: Leave nothing on your seat, ko: 자리의 소지품을 챙기세요 }
       phrase: unload-bag
       minutes: [1, 3]
 
@@ -91,6 +87,7 @@ intercity-bus-boarding:
       checks:
         - en: The ticket shows your time, bay and seat
           ko: 표에서 시각, 승차홈, 좌석을 확인하세요
+      sign: *bus-tickets-sign
       phrase: ticket-to
       minutes: [2, 5]
       payment: bus-ticket
@@ -101,7 +98,7 @@ intercity-bus-boarding:
       scope: line
       instruction: { en: "Wait at bay {bay}", ko: "{bay}번 승차장에서 기다리세요" }
       checks:
-        - *bays-can-change
+        - *ticket-bay-check
         - { en: Use the restroom before you board, ko: 화장실은 미리 다녀오세요 }
       sign: { en: Bus, ko: 버스, variant: bay }
       boardingPoint: { en: "Bay {bay}", ko: "{bay}번 승차장" }
@@ -134,7 +131,7 @@ to-gyeongbu-hall:
         ko: 카드를 찍고 나가 경부선 표지판을 따라가세요
       checks:
         - en: Central City (Honam Line) is another hall, for other cities
-          ko: 센트럴시티(호남선)는 다른 지역으로 가는 터미널이에요
+          ko: 센트럴시티(호남선)에서는 다른 지역행 버스가 출발해요
       sign: { en: Gyeongbu Line, ko: 경부선 }
       phrase: way-to-place
       minutes: [7, 12]
@@ -151,7 +148,7 @@ to-central-city:
         ko: 카드를 찍고 나가 호남선 표지판을 따라 센트럴시티로 가세요
       checks:
         - en: The Gyeongbu Line hall is next door, for other cities
-          ko: 옆 건물인 경부선 터미널은 다른 지역으로 가요
+          ko: 옆 건물인 경부선 터미널에서는 다른 지역행 버스가 출발해요
       sign: { en: Honam Line, ko: 호남선 }
       phrase: way-to-place
       minutes: [7, 12]
@@ -181,8 +178,8 @@ express-bus-boarding:
       type: buy
       instruction: { en: "Buy a ticket to {to}", ko: "{to}까지 가는 표를 사세요" }
       checks:
-        - en: The fare depends on the class, and rises from 22:00
-          ko: 요금은 등급마다 다르고 22시부터 할증돼요
+        - en: The fare is an estimate. It depends on the class, and rises from 22:00
+          ko: 요금은 추정치예요. 등급마다 다르고 22시부터 할증돼요
         - en: Foreign cards often fail on the booking site
           ko: 예매 사이트에서는 해외 카드가 안 될 때가 많아요
       sign: { en: Tickets, ko: 매표소 }

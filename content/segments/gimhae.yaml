@@ -11,8 +11,8 @@ light-rail-boarding:
       checks:
         - en: It faces international Gate 3, or domestic Gate 1
           ko: 국제선은 3번, 국내선은 1번 게이트 맞은편이에요
-        - en: Last trains are not confirmed. After 23:00, ask staff whether the metro still runs
-          ko: 막차 시각은 확인되지 않았어요. 23시 이후에는 지하철이 다니는지 직원에게 물어보세요
+        - en: The metro stops before the light rail. After 23:00, ask staff whether you can still change
+          ko: 지하철이 경전철보다 먼저 끊겨요. 23시 이후에는 갈아탈 수 있는지 직원에게 물어보세요
       sign: { en: Light Rail, ko: 경전철 }
       phrase: way-to-line
       minutes: [4, 7]
@@ -21,10 +21,11 @@ light-rail-boarding:
       type: buy
       instruction: { en: "Buy a light rail ticket to {to}", ko: "{to}까지 가는 경전철 표를 사세요" }
       checks:
-        - en: "With a loaded T-money card, just tap in: the change costs less"
-          ko: 충전된 티머니가 있으면 바로 찍으세요. 환승 할인도 돼요
+        - en: Skip this if you have a loaded T-money card. It also makes the change cheaper
+          ko: 충전된 티머니가 있으면 건너뛰세요. 환승 할인도 돼요
+      sign: { en: Tickets, ko: 표 사는 곳 }
       phrase: single-ticket
-      minutes: [4, 9]
+      minutes: [2, 5]
       payment: gimhae-light-rail
       chargesFare: true
   stepFreeNote:
@@ -53,10 +54,11 @@ sasang-change:
         ko: "{ticketStop}까지 가는 지하철 표를 사세요"
       checks:
         - { en: The light rail ticket is not valid here, ko: 경전철 표로는 탈 수 없어요 }
-        - en: With a loaded T-money card, just tap in
-          ko: 충전된 티머니가 있으면 바로 찍고 들어가세요
+        - en: Skip this if you have a loaded T-money card
+          ko: 충전된 티머니가 있으면 건너뛰세요
+      sign: { en: Tickets, ko: 표 사는 곳 }
       phrase: single-ticket
-      minutes: [4, 9]
+      minutes: [2, 5]
       payment: busan-metro
       chargesFare: true
 
@@ -70,6 +72,7 @@ gimhae-limousine-boarding:
       checks:
         - en: You can pay by card at the door only if seats remain
           ko: 남은 좌석이 있을 때만 버스에서 카드로 낼 수 있어요
+      sign: { en: Airport Limousine, ko: 공항리무진 }
       phrase: line-ticket
       minutes: [4, 8]
       payment: gimhae-limousine
@@ -84,7 +87,10 @@ gimhae-limousine-boarding:
       checks:
         - en: Both limousine lines leave from here. Yours is {line}
           ko: 리무진 두 노선이 함께 서요. {line|을/를} 타세요
-        - { en: "Two bags each, under 30 kg in all", ko: "짐은 두 개, 합쳐서 30kg 미만이에요" }
+        - {
+            en: "Two bags each, under 30 kg in all",
+            ko: "짐은 1인당 두 개, 합쳐서 30kg 미만이어야 해요",
+          }
       sign: { en: Airport Limousine, ko: 공항리무진, variant: bay }
       boardingPoint: { en: "Bay {bay}", ko: "{bay}번 승차장" }
       phrase: is-bay

@@ -7,7 +7,10 @@ walk-to-subway:
       scope: line
       instruction: { en: "Follow the signs to {line}", ko: "{line} 표지판을 따라가세요" }
       checks:
-        - { en: Go by the line's number and color, ko: 노선 번호와 색을 보고 가세요 }
+        - {
+            en: "Other lines stop here too, so go by the line number",
+            ko: 다른 노선도 지나니 노선 번호를 보고 가세요,
+          }
       sign: { en: "{line}", ko: "{line}" }
       phrase: way-to-line
       minutes: [5, 10]
@@ -22,13 +25,14 @@ subway-single-ticket:
         ko: "{ticketStop}까지 가는 1회용 교통카드를 사세요"
       checks:
         - &tmoney-check
-          en: With a loaded T-money card, just tap in
-          ko: 충전된 티머니가 있으면 바로 찍고 들어가세요
+          en: Skip this if you have a loaded T-money card
+          ko: 충전된 티머니가 있으면 건너뛰세요
         - &deposit-check
           en: A {fare:single-ticket-deposit} deposit is added. Get it back at a refund machine after the exit gate
-          ko: 보증금 {fare:single-ticket-deposit}은 도착역 개찰구 밖 환급기에서 돌려받아요
+          ko: 보증금 {fare:single-ticket-deposit}이 붙어요. 도착역 환급기에서 돌려받으세요
+      sign: { en: Tickets, ko: 표 사는 곳 }
       phrase: single-ticket
-      minutes: [5, 12]
+      minutes: [2, 5]
       payment: subway-single-ticket
       chargesFare: true
 
@@ -40,19 +44,31 @@ cash-subway-ticket:
       checks:
         - *tmoney-check
         - *deposit-check
+      sign: { en: Tickets, ko: 표 사는 곳 }
       phrase: single-ticket
-      minutes: [5, 12]
+      minutes: [2, 5]
       payment: cash-subway-ticket
       chargesFare: true
+
+subway-gate:
+  steps:
+    gate:
+      type: board
+      scope: line
+      instruction:
+        en: Go through the gates to the {line} platform
+        ko: 개찰구를 지나 {line} 승강장으로 가세요
+      checks:
+        - en: Hold your ticket or card to the reader, and keep it for the exit
+          ko: 표나 카드를 단말기에 대세요. 나갈 때도 필요해요
+      phrase: way-to-line
+      minutes: [3, 10]
 
 subway-train:
   steps:
     ride:
       type: ride
       instruction: { en: "Ride {line} to {to}", ko: "{line|을/를} 타고 {to}까지 가세요" }
-      checks:
-        - en: Get ready after {previousStop}
-          ko: "{previousStop|을/를} 지나면 내릴 준비를 하세요"
       sign: { en: "Toward {toward}", ko: "{toward} 방면", variant: platform }
       phrase: train-to
       pins: [from, to]
@@ -117,6 +133,7 @@ express-to-subway:
         - en: The machines are on B3. Skip this if you have a loaded T-money card
           ko: 발매기는 지하 3층에 있어요. 충전된 티머니가 있으면 건너뛰세요
         - *deposit-check
+      sign: { en: Tickets, ko: 표 사는 곳 }
       phrase: single-ticket
       minutes: [2, 5]
       payment: arex-single-ticket
@@ -161,11 +178,12 @@ gimpo-change:
     change:
       type: transfer
       scope: line
-      instruction: { en: Cross the platform to Line 9, ko: 맞은편 승강장에서 9호선으로 갈아타세요 }
+      instruction:
+        { en: Cross the platform to Line 9, ko: 같은 승강장 맞은편에서 9호선으로 갈아타세요 }
       checks:
         - { en: Express trains show 급행 on the board, ko: 전광판에서 ‘급행’ 표시를 확인하세요 }
-        - en: With bags, avoid weekdays from 07:00 to 09:00
-          ko: 짐이 있다면 평일 07:00~09:00은 피하세요
+        - en: The express is packed on weekdays from 07:00 to 09:00. With bags, take a local then
+          ko: 평일 07:00~09:00에는 급행이 매우 붐벼요. 짐이 있으면 일반열차를 타세요
       sign: { en: Line 9 Express, ko: 9호선 급행 }
       phrase: change-to
       minutes: [2, 12]
@@ -179,6 +197,7 @@ station-exit:
   steps:
     exit:
       type: exit
+      scope: stop
       instruction:
         en: Tap out and leave by Exit {exit}
         ko: 카드를 찍고 {exit}번 출구로 나가세요
@@ -192,6 +211,7 @@ any-exit:
   steps:
     exit:
       type: exit
+      scope: stop
       instruction:
         en: Pass the gates and find your exit on the station map
         ko: 개찰구를 나와 역 안내도에서 출구를 찾으세요
@@ -207,6 +227,7 @@ express-exit:
   steps:
     exit:
       type: exit
+      scope: stop
       instruction:
         en: Pass the Express gate on B3 and leave by Exit {exit}
         ko: 지하 3층 직통열차 개찰구를 지나 {exit}번 출구로 나가세요
@@ -221,6 +242,7 @@ gimpo-terminal-exit:
   steps:
     exit:
       type: exit
+      scope: stop
       instruction:
         en: Tap out and follow the signs to your terminal
         ko: 카드를 찍고 나가 탑승할 청사로 가세요

@@ -6,12 +6,12 @@ train-reservation:
       type: reserve
       instruction: &reserve-instruction
         en: Reserve a seat from {from} to {to}
-        ko: "{from}에서 {to}까지 좌석을 예매하세요"
+        ko: "{from}에서 {to}까지 가는 표를 예매하세요"
       checks:
         - en: Pick a train at least 2½ hours from now
-          ko: 지금부터 2시간 30분 이후 열차를 고르세요
-        - en: "Check the departure station: results mix Seoul, Yongsan and Suseo"
-          ko: 서울·용산·수서가 섞여 나오니 출발역을 확인하세요
+          ko: 적어도 2시간 30분 뒤에 출발하는 열차를 고르세요
+        - en: The ticket must start at {from}. A search can mix in Suseo and other stations
+          ko: 수서 등 다른 역도 함께 검색되니 출발역이 {from}인지 확인하세요
       phrase: train-ticket
       minutes: [3, 5]
       payment: korail-online
@@ -24,12 +24,8 @@ city-train-reservation:
       type: reserve
       instruction: *reserve-instruction
       checks:
-        - en: Pick a train at least 1½ hours from now
-          ko: 지금부터 1시간 30분 이후 열차를 고르세요
-        - &origin-check {
-            en: "The ticket must start at {from}",
-            ko: "출발역이 {from}인지 확인하세요",
-          }
+        - en: Pick a train at least 100 minutes from now
+          ko: 적어도 1시간 40분 뒤에 출발하는 열차를 고르세요
       phrase: train-ticket
       minutes: [3, 5]
       payment: korail-online
@@ -46,7 +42,7 @@ train-counter:
       checks:
         - en: If seats are sold out, ask for a standing ticket
           ko: 좌석이 매진이면 입석이 있는지 물어보세요
-        - *origin-check
+        - { en: "The ticket must start at {from}", ko: "출발역이 {from}인지 확인하세요" }
       sign: { en: Tickets, ko: 표사는 곳 }
       phrase: train-ticket
       minutes: [5, 10]
@@ -127,12 +123,13 @@ train:
       type: ride
       instruction: { en: "Ride to {to}", ko: "{to}까지 타고 가세요" }
       checks:
-        - en: Set an alarm for the arrival time on your ticket
-          ko: 표에 적힌 도착 시각에 맞춰 알람을 맞추세요
+        - en: Set an alarm for 10 minutes before you arrive
+          ko: 도착 10분 전에 알람을 맞춰 두세요
       phrase: train-to
       pins: [from, to]
     exit:
       type: exit
+      scope: stop
       instruction:
         en: Get off at {to} and follow the exit signs
         ko: "{to}에서 내려 나가는 곳으로 가세요"

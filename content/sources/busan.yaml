@@ -36,3 +36,17 @@ huang-busan-guide:
     ko: 부산 도시철도·리무진 요금과 소요 시간
   url: https://github.com/HuangYuhsiang8810/Korea--/blob/main/dist/guide-data.js
   verifiedAt: 2026-11-22
+
+go2busan-seomyeon:
+  type: evidence
+  label: { en: Go2Busan guide, ko: Go2Busan 가이드 }
+  subject: { en: Gimhae Airport to Seomyeon, ko: 김해공항에서 서면 가는 길 }
+  url: https://github.com/xkrrudfbs45-afk/busan-travel-guide/blob/cb59ae35/guides/gimhae-airport-to-seomyeon/index.html
+  verifiedAt: 2026-12-19
+
+go2busan-gwangalli:
+  type: evidence
+  label: { en: Go2Busan guide, ko: Go2Busan 가이드 }
+  subject: { en: The Gimhae Airport limousine's help line, ko: 김해공항 리무진 고객센터 }
+  url: https://github.com/xkrrudfbs45-afk/busan-travel-guide/blob/cb59ae35/guides/gimhae-airport-to-gwangalli/index.html
+  verifiedAt: 2026-12-19

@@ -62,13 +62,6 @@ rail-map-line-data:
   url: https://github.com/plazalabs/kr-rail-map/tree/f46d415202a8
   verifiedAt: 2026-11-14
 
-rail-portal-run-times:
-  type: evidence
-  label: { en: National rail portal (copy), ko: 철도 데이터 포털(사본) }
-  subject: { en: Run times and intervals of urban rail, ko: 도시철도 소요 시간과 배차 간격 }
-  url: https://github.com/plazalabs/kr-rail-map
-  verifiedAt: 2026-05-31
-
 arex-fare-table:
   type: evidence
   label: { en: AREX fare table (copy), ko: 공항철도 운임표(사본) }

@@ -10,8 +10,9 @@ airport-bound-coach-timetable:
   url: https://github.com/shpdragonfly-bit/callsign-finder/blob/0f99d98547bd/web/busgo.json
   verifiedAt: 2026-11-16
 
-go2busan-seomyeon:
-  label: { en: Go2Busan guide, ko: Go2Busan 가이드 }
-  subject: { en: Gimhae Airport to Seomyeon, ko: 김해공항에서 서면 가는 길 }
-  url: https://github.com/xkrrudfbs45-afk/busan-travel-guide/blob/cb59ae35/guides/gimhae-airport-to-seomyeon/index.html
-  verifiedAt: 2026-12-19
+# Dated by its metro timetables. Those of the light rail are from 2026-10-20.
+busan-rail-timetable:
+  label: { en: Busan Metro GTFS (copy), ko: 부산 도시철도 GTFS(사본) }
+  subject: { en: Busan metro and light rail timetables, ko: 부산 도시철도·경전철 시간표 }
+  url: https://github.com/azlkiniue/busan-metro-gtfs/tree/9e5427adf1f5/gtfs
+  verifiedAt: 2025-06-02

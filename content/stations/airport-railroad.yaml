@@ -69,12 +69,14 @@ arex-hongik:
     checks:
       - en: Exit 9 is for the main street, Exit 3 for Yeonnam-dong
         ko: 홍대 거리는 9번, 연남동은 3번 출구예요
+      - en: Exit 9 is on the Line 2 side, about 350 m along the passage
+        ko: 9번 출구는 2호선 쪽에 있어 통로로 약 350m 걸어야 해요
       - en: With heavy bags, take the elevator between Exits 8 and 9
         ko: 짐이 무거우면 8·9번 출구 사이 엘리베이터를 타세요
     stepFreeNote:
       en: "Hongik Univ.: elevators lead to the Line 2 side, and to the street between Exits 8 and 9."
-      ko: "홍대입구역: 2호선 쪽까지, 그리고 8·9번 출구 사이 지상까지 엘리베이터 있음."
-    sources: [concierge-station-exits, horang-transit-guide]
+      ko: "홍대입구역: 2호선 쪽을 거쳐 8·9번 출구 사이까지 엘리베이터 있음."
+    sources: [concierge-station-exits, horang-transit-guide, seoul-metro-transfer-data]
   entrances:
     - { exit: "1", position: [37.55628, 126.92268] }
     - { exit: "2", position: [37.55716, 126.92389] }

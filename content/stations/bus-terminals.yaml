@@ -23,7 +23,7 @@ terminal-busan:
   position: [35.28525, 129.09612]
 
 terminal-haeundae:
-  name: { en: Haeundae, ko: 해운대 }
+  name: { en: Busan Haeundae, ko: 부산 해운대 }
   kind: bus_terminal
   position: [35.1609, 129.15335]
 

@@ -1,4 +1,4 @@
-# Positions: osm-stations. Order: rail-portal-run-times.
+# Positions: osm-stations. Order, and the positions at Sasang: busan-rail-timetable.
 
 light-rail-gimhae-airport:
   name: { en: Gimhae Airport, ko: 공항 }
@@ -14,13 +14,11 @@ light-rail-gwaebeop-renecite:
 
 light-rail-sasang:
   name: { en: Sasang, ko: 사상 }
-  position: [35.16248, 128.989]
-  isApproximate: true
+  position: [35.16228, 128.98594]
 
 busan-2-sasang:
   name: { en: Sasang, ko: 사상 }
-  position: [35.16248, 128.989]
-  isApproximate: true
+  position: [35.16251, 128.98451]
 
 busan-2-gamjeon:
   name: { en: Gamjeon, ko: 감전 }

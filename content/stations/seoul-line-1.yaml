@@ -82,7 +82,7 @@ seoul-1-doksan:
   position: [37.46599, 126.88951]
 
 seoul-1-geumcheon-gu-office:
-  name: { en: Geumcheon-Gu Office, ko: 금천구청 }
+  name: { en: Geumcheon-gu Office, ko: 금천구청 }
   position: [37.45576, 126.89434]
 
 seoul-1-seoksu:

@@ -64,8 +64,8 @@ seoul-4-myeongdong:
       - en: With heavy bags, take the elevator near Exit 1
         ko: 짐이 무거우면 1번 출구 근처 엘리베이터를 타세요
     stepFreeNote:
-      en: "Myeong-dong: elevator near Exit 1. Way from the platform not confirmed."
-      ko: "명동역: 1번 출구 근처 엘리베이터. 승강장에서 가는 길은 미확인."
+      en: "Myeong-dong: elevators run from the platform to the street near Exit 1."
+      ko: "명동역: 승강장에서 1번 출구 근처까지 엘리베이터 있음."
     sources: [concierge-station-exits, horang-transit-guide]
   entrances:
     - { exit: "1", position: [37.56086, 126.98726] }

@@ -34,8 +34,8 @@ missed-last-bus:
       ko: 서울행 심야버스는 1층 3B·6A 승차장에서 23:40부터 04:50까지 출발해요. 02:10~03:40 사이에는 없어요.
       modes: [airport_bus, airport_express, airport_rail]
       hubs: [icn-t1]
-    - en: Night buses to Seoul leave from the B1 bus terminal, from 23:20 to 04:30. There is none between 01:50 and 03:20.
-      ko: 서울행 심야버스는 지하 1층 버스터미널에서 23:20부터 04:30까지 출발해요. 01:50~03:20 사이에는 없어요.
+    - en: Night buses to Seoul leave from bays 18, 19, 28 and 30 on B1, from 23:20 to 04:30. There is none between 01:50 and 03:20.
+      ko: 서울행 심야버스는 지하 1층 18·19·28·30번 승차장에서 23:20부터 04:30까지 출발해요. 01:50~03:20 사이에는 없어요.
       modes: [airport_bus, airport_express, airport_rail]
       hubs: [icn-t2]
     - en: The light rail runs later than the limousine bus. Ask if it still meets the metro at Sasang.

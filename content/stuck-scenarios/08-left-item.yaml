@@ -40,17 +40,21 @@ left-item:
       modes: [train]
       contact: korail
     - en: Later, try the lost and found at City Hall Station. It opens on weekdays.
-      ko: 나중에는 시청역 유실물센터에 문의하세요. 평일에 운영해요.
+      ko: 시간이 지났다면 시청역 유실물센터에 문의하세요. 평일에 운영해요.
       modes: [subway]
       lines: [seoul-1, seoul-2]
     - en: Later, try the lost and found at Chungmuro Station. It opens on weekdays.
-      ko: 나중에는 충무로역 유실물센터에 문의하세요. 평일에 운영해요.
+      ko: 시간이 지났다면 충무로역 유실물센터에 문의하세요. 평일에 운영해요.
       modes: [subway]
       lines: [seoul-3, seoul-4]
     - en: Later, try the lost and found at Wangsimni Station. It opens on weekdays.
-      ko: 나중에는 왕십리역 유실물센터에 문의하세요. 평일에 운영해요.
+      ko: 시간이 지났다면 왕십리역 유실물센터에 문의하세요. 평일에 운영해요.
       modes: [subway]
       lines: [seoul-5]
+    - en: Later, try the lost and found at Taereung Station. It opens on weekdays.
+      ko: 시간이 지났다면 태릉입구역 유실물센터에 문의하세요. 평일에 운영해요.
+      modes: [subway]
+      lines: [seoul-6]
     - en: Find your receipt, or the trip in your taxi app. It identifies the taxi, so staff can call the driver.
       ko: 영수증이나 택시 앱의 이용 내역을 찾으세요. 차량을 확인해 기사님께 연락할 수 있어요.
       modes: [taxi]

@@ -9,7 +9,6 @@ export const STEP_PLACEHOLDER_NAMES = [
   "from",
   "to",
   "toward",
-  "previousStop",
   "ticketStop",
   "bay",
   "exit",

@@ -9,6 +9,7 @@
 "{hub}-chuncheon-yongsan-itx":
   hubs: [icn-t1, icn-t2]
   area: chuncheon
+  title: { en: All-Stop and ITX from Yongsan, ko: 공항철도 + 용산발 ITX-청춘 }
   segments:
     - { use: train-reservation, leg: itx-yongsan-chuncheon }
     - { use: "{hub}-to-rail" }

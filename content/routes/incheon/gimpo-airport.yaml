@@ -4,7 +4,7 @@
   segments:
     - { use: "{hub}-to-rail" }
     - { use: all-stop-gate, fare: "all-stop-{hub}-gimpo" }
-    - { use: all-stop-train, leg: all-stop-gimpo }
+    - { use: all-stop-train, leg: "all-stop-{hub}-gimpo-airport" }
     - { use: gimpo-terminal-exit }
 
 "{hub}-gimpo-airport-taxi":

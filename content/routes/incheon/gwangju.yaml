@@ -21,6 +21,7 @@
 "{hub}-gwangju-yongsan-ktx":
   hubs: [icn-t1, icn-t2]
   area: gwangju
+  title: { en: All-Stop and KTX from Yongsan, ko: 공항철도 + 용산발 KTX }
   segments:
     - { use: train-reservation, leg: ktx-yongsan-gwangju }
     - { use: "{hub}-to-rail" }

@@ -9,6 +9,7 @@
 "{hub}-sokcho-express-bus":
   hubs: [icn-t1, icn-t2]
   area: sokcho
+  title: { en: All-Stop and express bus from Seoul, ko: 공항철도 + 서울발 고속버스 }
   segments:
     - { use: "{hub}-to-rail" }
     - { use: all-stop-gate, fare: "all-stop-{hub}-south" }

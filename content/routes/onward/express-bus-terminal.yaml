@@ -6,6 +6,7 @@ express-bus-terminal-busan-suseo-ktx:
     - { use: city-train-reservation, leg: ktx-suseo-busan }
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-up-to-15-km }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-3-bus-terminal-suseo }
     - { use: subway-to-train-hall }
     - { use: train, leg: ktx-suseo-busan }
@@ -18,6 +19,7 @@ express-bus-terminal-jeonju-suseo-ktx:
     - { use: city-train-reservation, leg: ktx-suseo-jeonju }
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-up-to-15-km }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-3-bus-terminal-suseo }
     - { use: subway-to-train-hall }
     - { use: train, leg: ktx-suseo-jeonju }
@@ -29,6 +31,7 @@ express-bus-terminal-sokcho-dong-seoul-bus:
   segments:
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-up-to-15-km, ticketStop: seoul-2-gangbyeon }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-3-bus-terminal-gyodae }
     - { use: change }
     - { use: subway-train, leg: line-2-gyodae-gangbyeon }

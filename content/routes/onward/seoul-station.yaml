@@ -40,6 +40,7 @@ seoul-station-busan-express-bus:
   segments:
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-up-to-15-km, ticketStop: seoul-3-bus-terminal }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-4-seoul-chungmuro }
     - { use: change }
     - { use: subway-train, leg: line-3-chungmuro-bus-terminal }
@@ -54,6 +55,7 @@ seoul-station-daegu-express-bus:
   segments:
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-up-to-15-km, ticketStop: seoul-3-bus-terminal }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-4-seoul-chungmuro }
     - { use: change }
     - { use: subway-train, leg: line-3-chungmuro-bus-terminal }
@@ -68,6 +70,7 @@ seoul-station-daejeon-express-bus:
   segments:
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-up-to-15-km, ticketStop: seoul-3-bus-terminal }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-4-seoul-chungmuro }
     - { use: change }
     - { use: subway-train, leg: line-3-chungmuro-bus-terminal }
@@ -82,6 +85,7 @@ seoul-station-gyeongju-express-bus:
   segments:
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-up-to-15-km, ticketStop: seoul-3-bus-terminal }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-4-seoul-chungmuro }
     - { use: change }
     - { use: subway-train, leg: line-3-chungmuro-bus-terminal }
@@ -96,6 +100,7 @@ seoul-station-gwangju-express-bus:
   segments:
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-up-to-15-km, ticketStop: seoul-3-bus-terminal }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-4-seoul-chungmuro }
     - { use: change }
     - { use: subway-train, leg: line-3-chungmuro-bus-terminal }
@@ -110,6 +115,7 @@ seoul-station-gangneung-express-bus:
   segments:
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-up-to-15-km, ticketStop: seoul-3-bus-terminal }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-4-seoul-chungmuro }
     - { use: change }
     - { use: subway-train, leg: line-3-chungmuro-bus-terminal }
@@ -124,6 +130,7 @@ seoul-station-chuncheon-express-bus:
   segments:
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-up-to-15-km, ticketStop: seoul-3-bus-terminal }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-4-seoul-chungmuro }
     - { use: change }
     - { use: subway-train, leg: line-3-chungmuro-bus-terminal }
@@ -138,6 +145,7 @@ seoul-station-pyeongtaek-express-bus:
   segments:
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-up-to-15-km, ticketStop: seoul-3-bus-terminal }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-4-seoul-chungmuro }
     - { use: change }
     - { use: subway-train, leg: line-3-chungmuro-bus-terminal }
@@ -151,6 +159,7 @@ seoul-station-suwon-line-1:
   segments:
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-seoul-suwon }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-1-seoul-suwon }
     - { use: any-exit }
 
@@ -162,6 +171,7 @@ seoul-station-busan-suseo-ktx:
     - { use: city-train-reservation, leg: ktx-suseo-busan }
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-15-to-30-km, ticketStop: seoul-3-suseo }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-4-seoul-chungmuro }
     - { use: change }
     - { use: subway-train, leg: line-3-chungmuro-suseo }

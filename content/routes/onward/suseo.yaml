@@ -5,6 +5,7 @@ suseo-busan-express-bus:
   segments:
     - { use: walk-to-subway }
     - { use: subway-single-ticket, fare: subway-up-to-15-km }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-3-suseo-bus-terminal }
     - { use: to-gyeongbu-hall }
     - { use: express-bus-boarding }

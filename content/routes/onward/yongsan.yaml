@@ -5,6 +5,7 @@ yongsan-gwangju-express-bus:
   segments:
     - { use: walk-to-subway }
     - { use: cash-subway-ticket, fare: subway-up-to-15-km, ticketStop: seoul-9-bus-terminal }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-1-yongsan-noryangjin }
     - { use: change }
     - { use: subway-train, leg: line-9-noryangjin-bus-terminal }
@@ -19,6 +20,7 @@ yongsan-chuncheon-express-bus:
   segments:
     - { use: walk-to-subway }
     - { use: cash-subway-ticket, fare: subway-up-to-15-km, ticketStop: seoul-9-bus-terminal }
+    - { use: subway-gate }
     - { use: subway-train, leg: line-1-yongsan-noryangjin }
     - { use: change }
     - { use: subway-train, leg: line-9-noryangjin-bus-terminal }

@@ -47,6 +47,18 @@ describe("a route", () => {
     });
   });
 
+  it("ends its hours one headway earlier when a transfer limits them", async () => {
+    const { routes } = await compileSample([
+      "lines.yaml",
+      "fare: bus",
+      "fare: bus\n  headwayMinutes: 40",
+    ]);
+
+    expect(routes.get(BUS_ROUTE_ID)?.serviceHours).toMatchObject({
+      weekend: { lastDepartureMinute: 21 * 60 + 20 },
+    });
+  });
+
   it("rounds the cash to have ready up to a banknote", async () => {
     const { routes } = await compileSample(["payments.yaml", "method: card", "method: cash"]);
 

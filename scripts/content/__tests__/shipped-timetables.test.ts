@@ -13,6 +13,8 @@ it.each<[string, DayType, number, number, boolean]>([
   ["icn-t1-hongdae-all-stop", "weekday", 23, 30, false],
   ["icn-t1-myeongdong-all-stop", "weekend", 22, 50, false],
   ["icn-t1-myeongdong-all-stop", "weekday", 22, 50, true],
+  ["icn-t1-gimpo-airport-all-stop", "weekday", 23, 30, true],
+  ["pus-haeundae-rail", "weekday", 23, 20, false],
   ["icn-t1-sokcho-bus", "weekday", 17, 0, false],
   ["icn-t1-sokcho-express-bus", "weekday", 17, 0, true],
 ])(

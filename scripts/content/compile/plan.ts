@@ -69,7 +69,7 @@ export function listRides(steps: PlannedStep[]): Ride[] {
 
 /** Returns the arrival notes of the station that `step` leaves, if it leaves one. */
 export function getArrival({ template, ride }: PlannedStep): Ride["to"]["arrival"] {
-  return template.type === "exit" && template.scope === "leg" ? ride.to.arrival : undefined;
+  return template.type === "exit" && template.scope !== "line" ? ride.to.arrival : undefined;
 }
 
 function fillSegmentUse({ use, leg, fare, ticketStop }: SegmentUse, hubId: string): SegmentUse {

@@ -36,9 +36,11 @@ function isScheduledRide({ template, ride }: PlannedStep): boolean {
 
 /** @param onwardSteps The route's steps from its first ride on. */
 function listConnections(onwardSteps: PlannedStep[]): Connection[] {
+  // The first vehicle may depart a full headway after the traveler is ready to board.
+  const headwayMinutes = onwardSteps[0]?.ride.line.headwayMinutes ?? 0;
   return onwardSteps.flatMap((step, stepIndex) => {
     if (stepIndex === 0 || !isScheduledRide(step)) return [];
     const elapsed = sumRanges(onwardSteps.slice(0, stepIndex).map(({ minutes }) => minutes));
-    return { schedule: step.ride.schedule, offsetMinutes: elapsed.max };
+    return { schedule: step.ride.schedule, offsetMinutes: headwayMinutes + elapsed.max };
   });
 }

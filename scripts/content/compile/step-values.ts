@@ -12,14 +12,12 @@ export type StepValues = Record<(typeof STEP_PLACEHOLDER_NAMES)[number], Bilingu
 export function getStepValues(step: PlannedStep, catalog: Catalog): StepValues {
   const { ride, areaId, ticketStopId = ride.leg.to } = step;
   const stops = ride.line.stops ? getEntities(catalog.stations, ride.stationIds) : [];
-  const previousStop = stops.at(-2);
   return {
     area: getEntity(catalog.areas, areaId).name,
     line: ride.line.name,
     from: getSpokenName(ride.from),
     to: getSpokenName(ride.to),
     toward: ride.leg.toward ?? stops[1]?.name,
-    previousStop: previousStop && getSpokenName(previousStop),
     ticketStop: getSpokenName(getEntity(catalog.stations, ticketStopId)),
     bay: toBilingualText(ride.bay),
     exit: toBilingualText(ride.to.arrival?.exit),

@@ -63,8 +63,9 @@ export function compileStep(planned: PlannedStep, catalog: Catalog): CompiledSte
 
 /** Uses only the ids of entries, so that an edit to a fare or to wording changes no step id. */
 function createStepId({ key, hubId, template, ride, fareIds, ticketStopId }: PlannedStep): string {
-  const scopeId = template.scope === "line" ? ride.leg.line : ride.legId;
-  return deriveId(key, [hubId, scopeId, fareIds[0], ticketStopId]);
+  const { line, to } = ride.leg;
+  const idsByScope = { leg: ride.legId, stop: `${line}/${to}`, line };
+  return deriveId(key, [hubId, idsByScope[template.scope], fareIds[0], ticketStopId]);
 }
 
 function compileChecks(planned: PlannedStep, values: StepValues): BilingualText[] {

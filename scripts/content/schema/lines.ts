@@ -61,6 +61,8 @@ export const LineEntrySchema = v.strictObject({
   /** A fare that is added to the line's own and takes no surcharge. */
   toll: v.optional(v.string()),
   runsAllDay: v.optional(v.boolean(), false),
+  /** The interval of an infrequent line that lists no departures. Connections allow for it. */
+  headwayMinutes: v.optional(AmountSchema, 0),
   /** By hub id. */
   boarding: v.optional(v.record(v.string(), BoardingSchema), {}),
   /** Consecutive stops in order. Absent when the stops vary by departure or are unknown. */

@@ -14,13 +14,16 @@ export const PaymentEntrySchema = v.strictObject({
 
 const SignSchema = v.strictObject({
   ...TextSchema.entries,
-  variant: v.optional(v.unwrap(StepSchema.entries.signVariant), "direction"),
+  variant: StepSchema.entries.signVariant,
 });
 
 const StepTemplateSchema = v.strictObject({
   type: StepTypeSchema,
-  /** With "line", every leg of a line shares the step, so its text cannot name a destination. */
-  scope: v.optional(v.picklist(["leg", "line"]), "leg"),
+  /**
+   * The legs that share the step: one leg, the legs of a line that end at the same stop, or every
+   * leg of a line. Its text cannot use a placeholder that differs between them.
+   */
+  scope: v.optional(v.picklist(["leg", "stop", "line"]), "leg"),
   instruction: TextSchema,
   checks: v.optional(v.array(TextSchema), []),
   sign: v.optional(SignSchema),

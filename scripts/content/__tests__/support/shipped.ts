@@ -4,5 +4,4 @@ import { parseContentBundle } from "@/features/content/lib/parse-content-bundle"
 
 import { BUNDLE_PATH } from "../../project";
 
-export const SHIPPED_BUNDLE_TEXT = readFileSync(BUNDLE_PATH, "utf8");
-export const shippedContent = parseContentBundle(SHIPPED_BUNDLE_TEXT);
+export const shippedContent = parseContentBundle(readFileSync(BUNDLE_PATH, "utf8"));
