@@ -21,7 +21,7 @@ export const settings = {
   },
   clearHistory: {
     action: "Clear journey history",
-    title: "Clear your journey history?",
+    title: "Clear your history?",
     message_one: "This removes {{count}} past journey. A journey under way and your settings stay.",
     message_other:
       "This removes {{count}} past journeys. A journey under way and your settings stay.",
@@ -70,7 +70,7 @@ export const settings = {
   },
   privacy: {
     title: "Privacy",
-    headline: "No account.\nNo ads. No tracking.",
+    headline: "No account.\nNo tracking.",
     topics: {
       storage: {
         title: "Saved on this phone",

@@ -79,9 +79,9 @@ export function HistoryCard({ journey }: HistoryCardProps): ReactNode {
       }
     >
       {summary}
-      <SplitRow>
+      <SplitRow style={styles.footer}>
         <LineSequence itinerary={resolveItinerary(content, route)} />
-        <IconLabel icon={RotateCw} label={actionLabel} color="primaryText" />
+        <IconLabel icon={RotateCw} label={actionLabel} color="primaryText" style={styles.action} />
       </SplitRow>
     </Card>
   );
@@ -89,4 +89,6 @@ export function HistoryCard({ journey }: HistoryCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   badge: { alignSelf: "flex-start" },
+  footer: { flexWrap: "nowrap" },
+  action: { flexShrink: 0 },
 });

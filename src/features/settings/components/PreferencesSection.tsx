@@ -34,5 +34,5 @@ export function PreferencesSection(): ReactNode {
 }
 
 const useStyles = createStylesHook(({ space }) => ({
-  language: { paddingVertical: space.xxs },
+  language: { paddingVertical: space.xs },
 }));
