@@ -58,6 +58,7 @@ bus-6011-jongno:
   minutes: [60, 100]
   checks:
     ride:
+      - *stop-not-last
       - { en: Insadong starts by subway Exit 6, ko: 인사동은 안국역 6번 출구 쪽이에요 }
   figureSources: [nadri-airport-guide]
   sources: [concierge-station-exits]

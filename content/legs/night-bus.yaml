@@ -17,6 +17,7 @@ bus-n6701-myeongdong:
   minutes: [65, 75]
   checks:
     ride:
+      - *stop-not-last
       - { en: This stop is at the north end of Myeongdong, ko: 명동 북쪽 끝에 있는 정류장이에요 }
   figureSources: [nadri-airport-guide]
 
@@ -59,6 +60,7 @@ bus-n6002-jongno:
   minutes: [60, 70]
   checks:
     ride:
+      - *stop-not-last
       - en: Insadong is over 1 km east. With bags, take a taxi
         ko: 인사동은 동쪽으로 1km가 넘어요. 짐이 있으면 택시를 타세요
   figureSources: [nadri-airport-guide]

@@ -10,7 +10,7 @@ line-4-seoul-myeongdong:
   checks:
     ride:
       - &trains-buramsan-jinjeop
-        en: Take any train from this platform. Most are for Buramsan (불암산) or Jinjeop (진접)
+        en: Every train in this direction goes there. Most are for Buramsan (불암산) or Jinjeop (진접)
         ko: 이 방면 열차는 모두 가요. 대부분 불암산행이나 진접행이에요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
@@ -48,7 +48,7 @@ line-1-seoul-yongsan:
   checks:
     ride:
       - &any-line-1-train
-        en: Trains show many destinations, but all from this platform go there
+        en: Trains show many destinations, but all in this direction go there
         ko: 행선지는 여러 곳이지만 이 방면 열차는 모두 가요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 
@@ -184,7 +184,7 @@ line-6-gongdeok-itaewon:
   weekendHours: ["05:34", "23:51"]
   checks:
     ride:
-      - en: Take any train from this platform. Most are for Bonghwasan (봉화산) or Sinnae (신내)
+      - en: Every train in this direction goes there. Most are for Bonghwasan (봉화산) or Sinnae (신내)
         ko: 이 방면 열차는 모두 가요. 대부분 봉화산행이나 신내행이에요
   figureSources: [capital-rail-timetable, seoul-metro-transfer-data]
 

@@ -83,7 +83,7 @@ express-train:
       payment: express-gate
     ride:
       type: ride
-      instruction: { en: "Ride to {to}, the last stop", ko: "종점인 {to}까지 타고 가세요" }
+      instruction: { en: "Ride to {to}, the last stop", ko: "종착역인 {to}까지 타고 가세요" }
       checks:
         - { en: Take the car and seat on your ticket, ko: 표에 적힌 호차와 좌석에 앉으세요 }
       sign: { en: "For {toward}", ko: "{toward} 방면", variant: platform }

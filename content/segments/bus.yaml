@@ -12,8 +12,6 @@ icn-t1-to-bus:
       sign: &bus-tickets-sign { en: BUS TICKETS, ko: 버스매표소 }
       phrase: way-to-bus-tickets
       minutes: [2, 5]
-      pins: [hub]
-      pinLabel: { en: "Bus tickets, 1F doors 4 and 9", ko: "매표소, 1층 4·9번 출입구" }
   sources: [nadri-airport-guide]
 
 icn-t2-to-bus:
@@ -69,7 +67,7 @@ airport-bus:
       type: ride
       instruction: { en: "Ride to {to}", ko: "{to}까지 타고 가세요" }
       phrase: tell-me-at
-      pins: [from, to]
+      pins: [to]
     exit:
       type: exit
       scope: line
@@ -111,7 +109,7 @@ intercity-bus:
       type: ride
       instruction: { en: "Ride to {to}", ko: "{to}까지 타고 가세요" }
       phrase: tell-me-at
-      pins: [from, to]
+      pins: [to]
     exit:
       type: exit
       scope: line

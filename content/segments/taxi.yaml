@@ -58,7 +58,7 @@ metered-taxi:
       checks:
         - { en: Make sure the meter is running, ko: 미터기가 켜져 있는지 확인하세요 }
       phrase: taxi-to
-      pins: [from, to]
+      pins: [to]
     pay:
       type: exit
       scope: line

@@ -4,6 +4,7 @@ train-reservation:
   steps:
     reserve:
       type: reserve
+      omitsHub: true
       instruction: &reserve-instruction
         en: Reserve a seat from {from} to {to}
         ko: "{from}에서 {to}까지 가는 표를 예매하세요"

@@ -1,6 +1,10 @@
-import { compileSample, getRouteSteps } from "./support/sample";
+import { compileSample, getRouteSteps, type Edit } from "./support/sample";
 
 const BUS_ROUTE_ID = "t1-downtown-bus";
+
+function addBuyStepField(yamlField: string): Edit {
+  return ["segments.yaml", "type: buy", `type: buy\n      ${yamlField}`];
+}
 
 describe("a route", () => {
   it("is compiled once for each of its hubs", async () => {
@@ -84,6 +88,25 @@ describe("a step", () => {
     const sharedSteps = getRouteSteps(content, "t2-downtown-bus").slice(2);
 
     expect(sharedSteps).toEqual(getRouteSteps(content, BUS_ROUTE_ID).slice(2));
+  });
+
+  it("is shared by the routes of every hub if it omits the hub", async () => {
+    const content = await compileSample(addBuyStepField("omitsHub: true"));
+
+    const [firstStep] = getRouteSteps(content, "t2-downtown-bus");
+
+    expect(firstStep).toBe(getRouteSteps(content, BUS_ROUTE_ID)[0]);
+  });
+
+  it("marks a relabeled pin as approximate", async () => {
+    const content = await compileSample(
+      addBuyStepField("pins: [hub]"),
+      addBuyStepField("pinLabel: { en: Counter, ko: 매표소 }"),
+    );
+
+    const [buyStep] = getRouteSteps(content, BUS_ROUTE_ID);
+
+    expect(buyStep?.pins).toMatchObject([{ label: "Counter", isApproximate: true }]);
   });
 
   it("keeps its id after an edit to a fare and to its wording", async () => {

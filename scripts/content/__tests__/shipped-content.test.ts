@@ -55,7 +55,7 @@ it("has a boarding step between every purchase and its ride", () => {
 it("starts every route at its hub", () => {
   const failingIds = listFailingIds(
     routes,
-    ({ id, hubId }) => getRouteSteps(content, id)[0]?.hubId === hubId,
+    ({ id, hubId }) => getRouteSteps(content, id).find((step) => step.hubId)?.hubId === hubId,
   );
 
   expect(failingIds).toEqual([]);

@@ -27,13 +27,15 @@ export function compilePins(step: PlannedStep, values: StepValues, catalog: Cata
   return template.pins.flatMap((targetName, pinIndex) => {
     const target = targets[targetName];
     if (!target?.position) return [];
-    const label =
-      pinIndex === 0 && template.pinLabel ? fillText(template.pinLabel, values) : target.name;
+    const pinLabel = pinIndex === 0 ? template.pinLabel : undefined;
+    const label = pinLabel ? fillText(pinLabel, values) : target.name;
+    // A counter, machine or stand has no position of its own and takes that of its building.
+    const isFacility = pinLabel !== undefined && targetName !== "exit";
     return {
       label: label.en,
       labelKo: label.ko,
       ...target.position,
-      isApproximate: target.isApproximate,
+      isApproximate: isFacility || target.isApproximate,
     };
   });
 }

@@ -45,7 +45,7 @@ export function planSteps(entry: RouteEntry, startHubId: string, catalog: Catalo
         template,
         segment,
         areaId: entry.area,
-        hubId: getHubId(),
+        hubId: template.omitsHub ? undefined : getHubId(),
         ride,
         ticketStopId: template.chargesFare ? use.ticketStop : undefined,
         minutes: isRide ? ride.minutes : template.minutes,

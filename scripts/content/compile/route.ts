@@ -59,7 +59,7 @@ export function compileRoute(
     stepIds: listStepIds(steps),
     ...citeRouteSources(entry, plannedSteps, catalog),
     serviceHours: deriveServiceHours(plannedSteps, accessMinutes, catalog),
-    stepFreeAccess,
+    stepFreeAccess: stepFreeAccess === "unknown" ? undefined : stepFreeAccess,
     stepFreeNotes: stepFreeAccess === "no" ? undefined : listStepFreeNotes(plannedSteps),
     // Every total includes allowances for walking and waiting.
     isEstimate: true,

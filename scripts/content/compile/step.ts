@@ -56,7 +56,7 @@ export function compileStep(planned: PlannedStep, catalog: Catalog): CompiledSte
     floorChange: template.floors && { from: template.floors[0], to: template.floors[1] },
     transitLeg: isRide ? compileTransitLeg(planned) : undefined,
     lineId: isRide ? undefined : ride.leg.line,
-    hubId: isRide ? ride.to.hub : (planned.hubId ?? ride.to.hub),
+    hubId: getStepHubId(planned),
   };
   return { step, phrase };
 }
@@ -66,6 +66,11 @@ function createStepId({ key, hubId, template, ride, fareIds, ticketStopId }: Pla
   const { line, to } = ride.leg;
   const idsByScope = { leg: ride.legId, stop: `${line}/${to}`, line };
   return deriveId(key, [hubId, idsByScope[template.scope], fareIds[0], ticketStopId]);
+}
+
+function getStepHubId({ template, ride, hubId }: PlannedStep): string | undefined {
+  if (template.omitsHub) return undefined;
+  return template.type === "ride" ? ride.to.hub : (hubId ?? ride.to.hub);
 }
 
 function compileChecks(planned: PlannedStep, values: StepValues): BilingualText[] {

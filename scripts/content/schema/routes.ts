@@ -24,6 +24,8 @@ const StepTemplateSchema = v.strictObject({
    * leg of a line. Its text cannot use a placeholder that differs between them.
    */
   scope: v.optional(v.picklist(["leg", "stop", "line"]), "leg"),
+  /** For a step that is the same anywhere: the routes of every hub share it. */
+  omitsHub: v.optional(v.boolean(), false),
   instruction: TextSchema,
   checks: v.optional(v.array(TextSchema), []),
   sign: v.optional(SignSchema),
@@ -37,7 +39,7 @@ const StepTemplateSchema = v.strictObject({
   chargesFare: v.optional(v.boolean(), false),
   bookingSource: v.optional(v.string()),
   pins: v.optional(v.array(v.picklist(["hub", "from", "to", "exit"])), []),
-  /** Replaces the label of the first pin. */
+  /** Replaces the label of the first pin, and marks it approximate unless it is an exit. */
   pinLabel: v.optional(TextSchema),
 });
 
