@@ -32,24 +32,24 @@ export function listPlaceholderNames(text: string): string[] {
   return [...text.matchAll(STEP_PLACEHOLDER)].flatMap(([, name]) => name ?? []);
 }
 
-export function fillHubId(template: string, hubId: string): string {
+export function interpolateHubId(template: string, hubId: string): string {
   return template.replaceAll("{hub}", hubId);
 }
 
 /** @throws RouteError if `values` lacks a placeholder of `template`. */
-export function fillText(template: BilingualText, values: PlaceholderValues): BilingualText {
-  const fillLanguage = (language: keyof BilingualText) =>
+export function interpolateText(template: BilingualText, values: PlaceholderValues): BilingualText {
+  const interpolateLanguage = (language: keyof BilingualText) =>
     template[language].replace(STEP_PLACEHOLDER, (placeholder, name: string, particle?: string) => {
       const value = values[name]?.[language];
       if (value === undefined) {
         throw new RouteError(`unfilled placeholder ${placeholder} in "${template[language]}"`);
       }
-      return value + pickParticle(value, particle);
+      return value + selectParticle(value, particle);
     });
-  return { en: fillLanguage("en"), ko: fillLanguage("ko") };
+  return { en: interpolateLanguage("en"), ko: interpolateLanguage("ko") };
 }
 
-function pickParticle(word: string, particleName: string | undefined): string {
+function selectParticle(word: string, particleName: string | undefined): string {
   const particle = PARTICLES.find((candidate) => candidate === particleName);
   // A particle agrees with the word before a trailing parenthesis.
   return particle ? josa.pick(word.replace(/\s*\([^()]*\)$/, ""), particle) : "";

@@ -12,6 +12,16 @@ const ENTRY_CASES: [problemName: string, edit: Edit, expectedMessage: string][] 
     'fares.yaml:1: "bus": krw: expected a non-negative integer or [min, max] but received "17,000"',
   ],
   [
+    "an unquoted fare with a thousands separator",
+    ["fares.yaml", "17000", "17,000"],
+    'fares.yaml:1: "bus": 000: unknown key; write numbers without a thousands separator',
+  ],
+  [
+    "an unsupported destination that is also an area",
+    ["unsupported-destinations.yaml", "", "center: { name: { en: Downtown, ko: 도심 } }"],
+    'unsupported-destinations.yaml:1: "center": name: area "downtown" has the same name',
+  ],
+  [
     "a dangling reference",
     ["legs.yaml", "to: south", "to: sout"],
     'legs.yaml:8: "north-south": to: stations has no entry "sout"',
@@ -127,7 +137,7 @@ const ROUTE_CASES: typeof ENTRY_CASES = [
   [
     "a leg that leaves its line",
     ["legs.yaml", "to: south", "to: plaza"],
-    'routes.yaml:1: "t1-downtown-bus": line "loop" does not run from "north" to "plaza"',
+    'routes.yaml:1: "t1-downtown-bus": stops of line "loop" have no path from "north" to "plaza"',
   ],
   [
     "a loop leg without a direction",
@@ -147,7 +157,7 @@ const ROUTE_CASES: typeof ENTRY_CASES = [
   [
     "a step without checks",
     ["segments.yaml", "[{ en: Keep it, ko: 표를 챙기세요 }]", "[]"],
-    'routes.yaml:8: "t1-downtown-taxi": step "buy" of leg "taxi-plaza" has 0 checks; expected 1 to 3',
+    'routes.yaml:8: "t1-downtown-taxi": step "buy" of leg "taxi-plaza" has 0 checks; expected 1 to 3 from its segment and checks.buy of its leg and line',
   ],
   [
     "a connection that no departure makes",

@@ -98,6 +98,20 @@ describe("a step", () => {
     expect(firstStep).toBe(getRouteSteps(content, BUS_ROUTE_ID)[0]);
   });
 
+  it("keeps its id on another leg to the same stop if its scope is the stop", async () => {
+    const scopeEdit = addBuyStepField("scope: stop");
+    const [originalStep] = getRouteSteps(await compileSample(scopeEdit), BUS_ROUTE_ID);
+
+    const content = await compileSample(
+      scopeEdit,
+      ["legs.yaml", "bus-plaza", "other-leg"],
+      ["routes.yaml", "bus-plaza", "other-leg"],
+      ["guides.yaml", "bus-plaza", "other-leg"],
+    );
+
+    expect(getRouteSteps(content, BUS_ROUTE_ID)[0]?.id).toBe(originalStep?.id);
+  });
+
   it("marks a relabeled pin as approximate", async () => {
     const content = await compileSample(
       addBuyStepField("pins: [hub]"),

@@ -19,7 +19,7 @@ it.each([
   expect(await createReport(koreaDate)).toContain(`timetable (2026-10-01, ${expectedStatus})`);
 });
 
-it("lists the routes that rest on a source", async () => {
+it("lists the routes that depend on a source", async () => {
   expect(await createReport("2027-03-31")).toContain(
     "https://example.com/times\n  route t1-downtown-bus (sets its date)",
   );

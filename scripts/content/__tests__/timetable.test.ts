@@ -22,7 +22,7 @@ const departuresArbitrary = fc
   .uniqueArray(minuteArbitrary, { maxLength: 12 })
   .map((minutes) => [FIRST_MINUTE, ...minutes].sort((first, second) => first - second));
 
-function canMakeConnections(departureMinute: number, connections: Connection[]): boolean {
+function satisfiesConnections(departureMinute: number, connections: Connection[]): boolean {
   return connections.every(({ schedule, offsetMinutes }) =>
     schedule.hours?.some((minute) => minute >= departureMinute + offsetMinutes),
   );
@@ -34,7 +34,7 @@ it("keeps exactly the listed departures that make every connection", () => {
     connectionsArbitrary,
     (departures, connections) => {
       const expectedMinutes = departures.filter((minute) =>
-        canMakeConnections(minute, connections),
+        satisfiesConnections(minute, connections),
       );
 
       expect(deriveTimetable({ departures }, connections, "weekday")).toEqual({
@@ -51,7 +51,7 @@ it("keeps exactly the listed departures that make every connection", () => {
 it("ends a frequent service at the last minute that runs and makes every connection", () => {
   const property = fc.property(minuteArbitrary, connectionsArbitrary, (lastMinute, connections) => {
     const canDepart = (minute: number) =>
-      minute <= lastMinute && canMakeConnections(minute, connections);
+      minute <= lastMinute && satisfiesConnections(minute, connections);
 
     const timetable = deriveTimetable(
       { hours: [FIRST_MINUTE, lastMinute] },

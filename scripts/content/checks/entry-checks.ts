@@ -24,6 +24,7 @@ export function checkEntries(entries: RawEntry[], catalog: Catalog): ContentProb
       ...checkCollectionName(entry, catalog),
       ...checkSourceDate(entry, catalog),
       ...checkSourceTypes(entry, catalog),
+      ...checkUnsupportedDestination(entry, catalog),
       ...checkPlaceholders(entry),
     ]),
   ];
@@ -68,6 +69,14 @@ function checkSourceTypes(entry: RawEntry, catalog: Catalog): ContentProblem[] {
     }
     return [];
   });
+}
+
+function checkUnsupportedDestination(entry: RawEntry, catalog: Catalog): ContentProblem[] {
+  if (entry.collection !== "unsupported-destinations") return [];
+  const englishName = catalog["unsupported-destinations"].get(entry.id)?.name.en;
+  return [...catalog.areas]
+    .filter(([, area]) => area.name.en === englishName)
+    .map(([areaId]) => createProblem(entry, ["name"], `area "${areaId}" has the same name`));
 }
 
 function checkPlaceholders(entry: RawEntry): ContentProblem[] {

@@ -1,6 +1,6 @@
 import type { Catalog } from "../load/catalog";
 import { createProblem, type RawEntry } from "../load/raw-entries";
-import { fillHubId, listFareIds } from "../placeholders";
+import { interpolateHubId, listFareIds } from "../placeholders";
 import type { ContentProblem, FieldPath } from "../problem";
 import { listStringFields } from "./string-fields";
 
@@ -53,7 +53,7 @@ export function findDanglingReferences(entries: RawEntry[]): ContentProblem[] {
 export function findUnusedEntries(entries: RawEntry[], catalog: Catalog): ContentProblem[] {
   const referencedKeys = new Set(entries.flatMap(listReferences).map(getEntryKey));
   return entries
-    .filter((entry) => needsReference(entry, catalog) && !referencedKeys.has(getEntryKey(entry)))
+    .filter((entry) => requiresReference(entry, catalog) && !referencedKeys.has(getEntryKey(entry)))
     .map((entry) => createProblem(entry, [], `unused entry of ${entry.collection}`));
 }
 
@@ -61,7 +61,7 @@ export function getEntryKey({ collection, id }: { collection: string; id: string
   return `${collection}/${id}`;
 }
 
-function needsReference({ collection, id }: RawEntry, catalog: Catalog): boolean {
+function requiresReference({ collection, id }: RawEntry, catalog: Catalog): boolean {
   if (collection === "phrases") return catalog.phrases.get(id)?.situation === undefined;
   if (collection === "lines") return !catalog.lines.get(id)?.isOnMap;
   return Object.values(COLLECTION_BY_KEY).some((referable) => referable === collection);
@@ -71,7 +71,9 @@ function listReferences(entry: RawEntry): Reference[] {
   const fields = listStringFields(entry.value);
   const hubIds = fields.filter(({ key }) => key === "hubs").map(({ text }) => text);
   const expandId = (id: string) =>
-    entry.collection === "routes" ? new Set(hubIds.map((hubId) => fillHubId(id, hubId))) : [id];
+    entry.collection === "routes"
+      ? new Set(hubIds.map((hubId) => interpolateHubId(id, hubId)))
+      : [id];
 
   return fields.flatMap(({ path, key, text }): Reference[] => {
     const collection = path[0] === "phraseByMode" ? "phrases" : COLLECTION_BY_KEY[key];

@@ -3,7 +3,7 @@ import type { Route, TransportMode } from "@/features/content/schema";
 import type { PaymentEntry } from "../schema";
 
 const MODES_WITHOUT_LUGGAGE_SPACE: TransportMode[] = ["airport_rail", "subway"];
-const COACH_MODES: TransportMode[] = ["airport_bus", "intercity_bus"];
+const BUS_MODES: TransportMode[] = ["airport_bus", "intercity_bus"];
 
 export function rateForeignCard(payments: PaymentEntry[]): Route["foreignCard"] {
   const ratings = payments.map(({ foreignCard }) => foreignCard);
@@ -14,12 +14,12 @@ export function rateForeignCard(payments: PaymentEntry[]): Route["foreignCard"] 
 /** One point for each transfer, and one for each vehicle without luggage space. */
 export function rateLuggage(modes: TransportMode[]): Route["luggage"] {
   const transferCount = modes.length - 1;
-  const crampedRideCount = modes.filter((mode) =>
+  const rideCountWithoutLuggageSpace = modes.filter((mode) =>
     MODES_WITHOUT_LUGGAGE_SPACE.includes(mode),
   ).length;
-  const points = transferCount + crampedRideCount;
-  if (points === 0) return "easy";
-  return points <= 2 ? "medium" : "hard";
+  const score = transferCount + rideCountWithoutLuggageSpace;
+  if (score === 0) return "easy";
+  return score <= 2 ? "medium" : "hard";
 }
 
 export function rateTransferRisk(modes: TransportMode[]): Route["transferRisk"] {
@@ -32,6 +32,6 @@ export function rateStepFreeAccess(
   modes: TransportMode[],
   isConfirmedStepFree: boolean,
 ): Route["stepFreeAccess"] {
-  if (modes.some((mode) => COACH_MODES.includes(mode))) return "no";
+  if (modes.some((mode) => BUS_MODES.includes(mode))) return "no";
   return isConfirmedStepFree ? "yes" : "unknown";
 }

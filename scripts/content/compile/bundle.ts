@@ -32,18 +32,22 @@ export function compileBundleJson(
   const bundle: Omit<ContentBundle, "checksum"> = {
     version,
     publishedAt,
-    hubs: compileEach(catalog.hubs, compileHub),
+    hubs: compileEntries(catalog.hubs, compileHub),
     destinations: compileDestinations(routes, catalog),
     routes,
     steps,
     phrases: [...fixedPhrases, ...stepPhrases],
-    stuckScenarios: compileEach(catalog["stuck-scenarios"], compileStuckScenario),
-    guides: compileEach(catalog.guides, (id, guide) => compileGuide(id, guide, catalog)),
-    sources: compileEach(catalog.sources, compileSource),
-    transitLines: compileEach(catalog.lines, compileLine),
-    stations: compileEach(catalog.stations, compileStation),
-    runways: compileEach(catalog.runways, (id, { thresholds: [from, to] }) => ({ id, from, to })),
-    operatorContacts: compileEach(catalog.contacts, compileContact),
+    stuckScenarios: compileEntries(catalog["stuck-scenarios"], compileStuckScenario),
+    guides: compileEntries(catalog.guides, (id, guide) => compileGuide(id, guide, catalog)),
+    sources: compileEntries(catalog.sources, compileSource),
+    transitLines: compileEntries(catalog.lines, compileLine),
+    stations: compileEntries(catalog.stations, compileStation),
+    runways: compileEntries(catalog.runways, (id, { thresholds: [from, to] }) => ({
+      id,
+      from,
+      to,
+    })),
+    operatorContacts: compileEntries(catalog.contacts, compileContact),
     unsupportedDestinations: [...catalog["unsupported-destinations"].values()].map(
       compileSearchableName,
     ),
@@ -56,7 +60,7 @@ export function compileBundleJson(
   );
 }
 
-function compileEach<Entry, Entity>(
+function compileEntries<Entry, Entity>(
   entries: Map<string, Entry>,
   compileEntry: (id: string, entry: Entry) => Entity,
 ): Entity[] {

@@ -11,10 +11,12 @@ export function compileHolidays(
   entries: HolidayEntry[],
   publishedAt: string,
 ): Pick<ContentBundle, "holidays" | "holidayCalendarEndsAt"> {
-  const days = Object.entries(calendar).sort(([first], [second]) => first.localeCompare(second));
-  const lastDate = days.at(-1)?.[0];
+  const calendarEntries = Object.entries(calendar).sort(([first], [second]) =>
+    first.localeCompare(second),
+  );
+  const lastDate = calendarEntries.at(-1)?.[0];
   return {
-    holidays: days
+    holidays: calendarEntries
       .filter(([date]) => getYear(date) >= getYear(publishedAt))
       .map(([date, names]) => compileHoliday(date, names.join(", "), entries)),
     holidayCalendarEndsAt: lastDate && `${getYear(lastDate)}-12-31`,

@@ -2,7 +2,7 @@ import { getEntities, getEntity } from "@/features/content/lib/content-index";
 import type { Phrase } from "@/features/content/schema";
 
 import type { Catalog } from "../load/catalog";
-import { fillText, listPlaceholderNames, type PlaceholderValues } from "../placeholders";
+import { interpolateText, listPlaceholderNames, type PlaceholderValues } from "../placeholders";
 import { deriveId } from "./derived-id";
 
 /** The id depends on the values that fill the phrase, so steps with the same sentence share it. */
@@ -12,7 +12,7 @@ export function compilePhrase(id: string, values: PlaceholderValues, catalog: Ca
   const usedValues = [...placeholderNames].flatMap((name) => [values[name]?.en, values[name]?.ko]);
   return {
     id: deriveId(id, usedValues),
-    ...fillText(entry, values),
+    ...interpolateText(entry, values),
     category: entry.category,
     situation: entry.situation,
     answers: entry.answers && getEntities(catalog.answers, entry.answers),

@@ -1,7 +1,7 @@
 import type { Coordinate, Pin } from "@/features/content/schema";
 
 import type { Catalog } from "../load/catalog";
-import { fillText } from "../placeholders";
+import { interpolateText } from "../placeholders";
 import type { BilingualText } from "../schema";
 import type { PlannedStep } from "./plan";
 import type { StepValues } from "./step-values";
@@ -28,7 +28,7 @@ export function compilePins(step: PlannedStep, values: StepValues, catalog: Cata
     const target = targets[targetName];
     if (!target?.position) return [];
     const pinLabel = pinIndex === 0 ? template.pinLabel : undefined;
-    const label = pinLabel ? fillText(pinLabel, values) : target.name;
+    const label = pinLabel ? interpolateText(pinLabel, values) : target.name;
     // A counter, machine or stand has no position of its own and takes that of its building.
     const isFacility = pinLabel !== undefined && targetName !== "exit";
     return {

@@ -2,7 +2,7 @@ import { getEntity } from "@/features/content/lib/content-index";
 import type { NumberRange } from "@/lib/number-range";
 
 import type { Catalog } from "../load/catalog";
-import { fillHubId } from "../placeholders";
+import { interpolateHubId } from "../placeholders";
 import { RouteError } from "../problem";
 import type { PaymentEntry, RouteEntry, SegmentEntry, SegmentUse, StepTemplate } from "../schema";
 import { resolveRide, type Ride } from "./ride";
@@ -26,7 +26,7 @@ export interface PlannedStep {
 }
 
 export function planSteps(entry: RouteEntry, startHubId: string, catalog: Catalog): PlannedStep[] {
-  const uses = entry.segments.map((use) => fillSegmentUse(use, startHubId));
+  const uses = entry.segments.map((use) => interpolateSegmentUse(use, startHubId));
   const steps: PlannedStep[] = [];
   let previousRide: Ride | undefined;
   const getHubId = () => (previousRide ? previousRide.to.hub : startHubId);
@@ -56,7 +56,8 @@ export function planSteps(entry: RouteEntry, startHubId: string, catalog: Catalo
     }
   }
 
-  if (!previousRide) throw new RouteError("no segment rides a leg");
+  if (!previousRide)
+    throw new RouteError('expected a segment with a leg and a step of the type "ride"');
   if (steps.every(({ fareIds }) => fareIds.length === 0)) {
     throw new RouteError("no step charges a fare");
   }
@@ -72,11 +73,14 @@ export function getArrival({ template, ride }: PlannedStep): Ride["to"]["arrival
   return template.type === "exit" && template.scope !== "line" ? ride.to.arrival : undefined;
 }
 
-function fillSegmentUse({ use, leg, fare, ticketStop }: SegmentUse, hubId: string): SegmentUse {
+function interpolateSegmentUse(
+  { use, leg, fare, ticketStop }: SegmentUse,
+  hubId: string,
+): SegmentUse {
   return {
-    use: fillHubId(use, hubId),
-    leg: leg && fillHubId(leg, hubId),
-    fare: fare && fillHubId(fare, hubId),
+    use: interpolateHubId(use, hubId),
+    leg: leg && interpolateHubId(leg, hubId),
+    fare: fare && interpolateHubId(fare, hubId),
     ticketStop,
   };
 }

@@ -61,5 +61,5 @@ function listStops({ stops, isLoop }: LineEntry, leg: LegEntry, fromId: string):
       return orderedStops.slice(fromIndex, toIndex + 1);
     }
   }
-  throw new RouteError(`line "${leg.line}" does not run from "${fromId}" to "${leg.to}"`);
+  throw new RouteError(`stops of line "${leg.line}" have no path from "${fromId}" to "${leg.to}"`);
 }

@@ -19,13 +19,13 @@ type RouteFare = Pick<Route, "fareMinKrw" | "fareMaxKrw" | "cashNeeded" | "cashA
   VehicleFare;
 
 export function compileRouteFare(steps: Step[], rides: Ride[], catalog: Catalog): RouteFare {
-  const total = sumStepFares(steps);
+  const totalKrw = sumStepFares(steps);
   const cashSteps = steps.filter(({ payMethod }) => payMethod === "cash");
   const cashNeeded = cashSteps.length > 0;
   const cashAmountKrw = sumStepFares(cashSteps).max + CASH_MARGIN_KRW;
   return {
-    fareMinKrw: total.min,
-    fareMaxKrw: total.max,
+    fareMinKrw: totalKrw.min,
+    fareMaxKrw: totalKrw.max,
     cashNeeded,
     cashAmountKrw: cashNeeded ? roundUp(cashAmountKrw, SMALLEST_BANKNOTE_KRW) : undefined,
     ...compileVehicleFare(rides, catalog),

@@ -39,7 +39,7 @@ export function compileRoute(
   const rides = listRides(plannedSteps);
   const modes = rides.map(({ line }) => line.mode);
   const title = entry.title ?? joinLineNames(rides);
-  const time = sumRanges(plannedSteps.map(({ minutes }) => minutes));
+  const totalMinutes = sumRanges(plannedSteps.map(({ minutes }) => minutes));
   const stepFreeAccess = rateStepFreeAccess(modes, entry.stepFreeSources !== undefined);
   const { accessMinutes } = getEntity(catalog.hubs, hubId);
 
@@ -49,15 +49,15 @@ export function compileRoute(
     destinationId,
     titleEn: title.en,
     titleKo: title.ko,
-    timeMinMin: roundUp(time.min, TIME_PRECISION_MINUTES),
-    timeMaxMin: roundUp(time.max, TIME_PRECISION_MINUTES),
+    timeMinMin: roundUp(totalMinutes.min, TIME_PRECISION_MINUTES),
+    timeMaxMin: roundUp(totalMinutes.max, TIME_PRECISION_MINUTES),
     ...compileRouteFare(steps, rides, catalog),
     foreignCard: rateForeignCard(plannedSteps.flatMap(({ payment }) => payment ?? [])),
     luggage: rateLuggage(modes),
     transferRisk: rateTransferRisk(modes),
     transfers: rides.length - 1,
     stepIds: listStepIds(steps),
-    ...citeRouteSources(entry, plannedSteps, catalog),
+    ...compileRouteCitations(entry, plannedSteps, catalog),
     serviceHours: deriveServiceHours(plannedSteps, accessMinutes, catalog),
     stepFreeAccess: stepFreeAccess === "unknown" ? undefined : stepFreeAccess,
     stepFreeNotes: stepFreeAccess === "no" ? undefined : listStepFreeNotes(plannedSteps),
@@ -89,7 +89,11 @@ function listStepFreeNotes(steps: PlannedStep[]): BilingualText[] | undefined {
   return notes.length > 0 ? [...new Set(notes)] : undefined;
 }
 
-function citeRouteSources(entry: RouteEntry, steps: PlannedStep[], catalog: Catalog): Citations {
+function compileRouteCitations(
+  entry: RouteEntry,
+  steps: PlannedStep[],
+  catalog: Catalog,
+): Citations {
   const figureSourceIds = steps.flatMap(({ fareIds, ride }) => [
     ...getEntities(catalog.fares, fareIds).flatMap(({ sources }) => sources),
     ...ride.leg.figureSources,

@@ -3,7 +3,7 @@ import type { Phrase, Route, Step } from "@/features/content/schema";
 
 import type { Catalog } from "../load/catalog";
 import { createProblem, type RawEntry } from "../load/raw-entries";
-import { fillHubId } from "../placeholders";
+import { interpolateHubId } from "../placeholders";
 import { RouteError, type ContentProblem } from "../problem";
 import { compileRoute, type CompiledRoute } from "./route";
 
@@ -24,11 +24,11 @@ export function compileRoutes(entries: RawEntry[], catalog: Catalog): RouteConte
     const entry = catalog.routes.get(rawEntry.id);
     if (!entry) continue;
     for (const hubId of entry.hubs) {
-      const routeId = fillHubId(rawEntry.id, hubId);
+      const routeId = interpolateHubId(rawEntry.id, hubId);
       try {
-        const compiled = compileRoute(routeId, hubId, entry, catalog);
-        addEntity(routes, compiled.route);
-        for (const { step, phrase } of compiled.steps) {
+        const compiledRoute = compileRoute(routeId, hubId, entry, catalog);
+        addEntity(routes, compiledRoute.route);
+        for (const { step, phrase } of compiledRoute.steps) {
           addEntity(steps, step);
           addEntity(phrases, phrase);
         }
@@ -42,7 +42,7 @@ export function compileRoutes(entries: RawEntry[], catalog: Catalog): RouteConte
   }
 
   return {
-    routes: linkAlternatives([...routes.values()]),
+    routes: addAlternativeRouteIds([...routes.values()]),
     steps: [...steps.values()],
     phrases: [...phrases.values()],
     problems,
@@ -61,7 +61,7 @@ function addEntity<Entity extends { id: string }>(
 }
 
 /** The alternatives of a route are the other routes to its destination, fastest first. */
-function linkAlternatives(routes: CompiledRoute["route"][]): Route[] {
+function addAlternativeRouteIds(routes: CompiledRoute["route"][]): Route[] {
   return routes.map((route) => ({
     ...route,
     alternativeRouteIds: routes

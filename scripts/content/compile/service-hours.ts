@@ -1,7 +1,7 @@
 import type { ServiceHours } from "@/features/content/schema";
 
 import type { Catalog } from "../load/catalog";
-import { fillText } from "../placeholders";
+import { interpolateText } from "../placeholders";
 import type { PlannedStep } from "./plan";
 import { sumRanges } from "./ranges";
 import { getStepValues } from "./step-values";
@@ -25,7 +25,7 @@ export function deriveServiceHours(
 
   const [boardingPoint] = plannedSteps.slice(0, firstRideIndex).flatMap((step) => {
     const template = step.template.boardingPoint;
-    return template ? fillText(template, getStepValues(step, catalog)) : [];
+    return template ? interpolateText(template, getStepValues(step, catalog)) : [];
   });
   return { kind: "timetable", accessMinutes, weekday, weekend, boardingPoint };
 }
@@ -40,7 +40,7 @@ function listConnections(onwardSteps: PlannedStep[]): Connection[] {
   const headwayMinutes = onwardSteps[0]?.ride.line.headwayMinutes ?? 0;
   return onwardSteps.flatMap((step, stepIndex) => {
     if (stepIndex === 0 || !isScheduledRide(step)) return [];
-    const elapsed = sumRanges(onwardSteps.slice(0, stepIndex).map(({ minutes }) => minutes));
-    return { schedule: step.ride.schedule, offsetMinutes: headwayMinutes + elapsed.max };
+    const elapsedMinutes = sumRanges(onwardSteps.slice(0, stepIndex).map(({ minutes }) => minutes));
+    return { schedule: step.ride.schedule, offsetMinutes: headwayMinutes + elapsedMinutes.max };
   });
 }

@@ -15,17 +15,17 @@ export function getStepValues(step: PlannedStep, catalog: Catalog): StepValues {
   return {
     area: getEntity(catalog.areas, areaId).name,
     line: ride.line.name,
-    from: getSpokenName(ride.from),
-    to: getSpokenName(ride.to),
+    from: formatStationName(ride.from),
+    to: formatStationName(ride.to),
     toward: ride.leg.toward ?? stops[1]?.name,
-    ticketStop: getSpokenName(getEntity(catalog.stations, ticketStopId)),
+    ticketStop: formatStationName(getEntity(catalog.stations, ticketStopId)),
     bay: toBilingualText(ride.bay),
     exit: toBilingualText(ride.to.arrival?.exit),
   };
 }
 
 /** A sign reads 명동, but a Korean sentence needs 명동역. */
-function getSpokenName({ name, kind }: StationEntry): BilingualText {
+function formatStationName({ name, kind }: StationEntry): BilingualText {
   const needsSuffix = kind === "rail" && !name.ko.endsWith(STATION_SUFFIX_KO);
   return needsSuffix ? { en: name.en, ko: name.ko + STATION_SUFFIX_KO } : name;
 }

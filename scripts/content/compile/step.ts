@@ -2,7 +2,7 @@ import { getEntities, getEntity } from "@/features/content/lib/content-index";
 import type { Phrase, Step, TransitLeg } from "@/features/content/schema";
 
 import type { Catalog } from "../load/catalog";
-import { fillText } from "../placeholders";
+import { interpolateText } from "../placeholders";
 import { RouteError } from "../problem";
 import type { BilingualText } from "../schema";
 import { deriveId } from "./derived-id";
@@ -21,29 +21,29 @@ export interface CompiledStep {
   phrase: Phrase;
 }
 
-export function compileStep(planned: PlannedStep, catalog: Catalog): CompiledStep {
-  const { template, ride, payment, minutes } = planned;
-  const values = getStepValues(planned, catalog);
-  const instruction = fillText(template.instruction, values);
+export function compileStep(plannedStep: PlannedStep, catalog: Catalog): CompiledStep {
+  const { template, ride, payment, minutes } = plannedStep;
+  const values = getStepValues(plannedStep, catalog);
+  const instruction = interpolateText(template.instruction, values);
   const phrase = compilePhrase(template.phrase, values, catalog);
-  const pins = compilePins(planned, values, catalog);
-  const fares = getEntities(catalog.fares, planned.fareIds);
+  const pins = compilePins(plannedStep, values, catalog);
+  const fares = getEntities(catalog.fares, plannedStep.fareIds);
   const fare = fares.length > 0 ? sumRanges(fares.map(({ krw }) => krw)) : undefined;
   const isRide = template.type === "ride";
 
   const step: Step = {
-    id: createStepId(planned),
-    order: planned.order,
+    id: createStepId(plannedStep),
+    order: plannedStep.order,
     stepType: template.type,
     instructionEn: instruction.en,
     instructionKo: instruction.ko,
-    checks: compileChecks(planned, values),
+    checks: compileChecks(plannedStep, values),
     payMethod: payment?.method ?? "none",
     fareMinKrw: fare?.min ?? null,
     fareMaxKrw: fare?.max ?? null,
     paymentNote: payment?.note,
     paymentFallback: payment?.fallback,
-    ...compileSign(planned, values),
+    ...compileSign(plannedStep, values),
     phraseId: phrase.id,
     bookingUrl: template.bookingSource
       ? getEntity(catalog.sources, template.bookingSource).url
@@ -54,9 +54,9 @@ export function compileStep(planned: PlannedStep, catalog: Catalog): CompiledSte
     timeMinMin: minutes.min,
     timeMaxMin: minutes.max,
     floorChange: template.floors && { from: template.floors[0], to: template.floors[1] },
-    transitLeg: isRide ? compileTransitLeg(planned) : undefined,
+    transitLeg: isRide ? compileTransitLeg(plannedStep) : undefined,
     lineId: isRide ? undefined : ride.leg.line,
-    hubId: getStepHubId(planned),
+    hubId: getStepHubId(plannedStep),
   };
   return { step, phrase };
 }
@@ -73,18 +73,18 @@ function getStepHubId({ template, ride, hubId }: PlannedStep): string | undefine
   return template.type === "ride" ? ride.to.hub : (hubId ?? ride.to.hub);
 }
 
-function compileChecks(planned: PlannedStep, values: StepValues): BilingualText[] {
-  const { template, ride } = planned;
+function compileChecks(plannedStep: PlannedStep, values: StepValues): BilingualText[] {
+  const { template, ride } = plannedStep;
   const legChecks = template.scope === "leg" ? ride.leg.checks[template.type] : undefined;
   const checks = [
     ...(legChecks ?? []),
     ...(ride.line.checks[template.type] ?? []),
-    ...(getArrival(planned)?.checks ?? []),
-    ...template.checks.map((check) => fillText(check, values)),
+    ...(getArrival(plannedStep)?.checks ?? []),
+    ...template.checks.map((check) => interpolateText(check, values)),
   ];
   if (checks.length === 0 || checks.length > MAX_CHECK_COUNT) {
     throw new RouteError(
-      `step "${planned.key}" of leg "${ride.legId}" has ${checks.length} checks; expected 1 to ${MAX_CHECK_COUNT}`,
+      `step "${plannedStep.key}" of leg "${ride.legId}" has ${checks.length} checks; expected 1 to ${MAX_CHECK_COUNT} from its segment and checks.${template.type} of its leg and line`,
     );
   }
   return checks;
@@ -93,7 +93,7 @@ function compileChecks(planned: PlannedStep, values: StepValues): BilingualText[
 function compileSign({ template: { sign } }: PlannedStep, values: StepValues): SignFields {
   if (!sign) return { signTextKo: null };
   const { variant } = sign;
-  const text = fillText(sign, values);
+  const text = interpolateText(sign, values);
   return {
     signTextKo: text.ko,
     signTextEn: text.en,

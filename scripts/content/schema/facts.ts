@@ -10,7 +10,7 @@ export const ReleaseSchema = v.strictObject({
     v.regex(/^\d{4}\.\d{2}\.\d+$/, (issue) => `expected YYYY.MM.N but received ${issue.received}`),
   ),
   publishedAt: DateSchema,
-  /** Sources that the whole bundle rests on: map positions, signs and stop names. */
+  /** Sources that the whole bundle depends on: map positions, signs and stop names. */
   sources: v.optional(IdsSchema),
 });
 

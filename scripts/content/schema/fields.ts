@@ -5,10 +5,10 @@ import type { NumberRange } from "@/lib/number-range";
 
 const MINUTES_PER_HOUR = 60;
 
-const SentenceSchema = v.pipe(v.string(), v.trim(), v.nonEmpty("text is empty"));
+const NonEmptyStringSchema = v.pipe(v.string(), v.trim(), v.nonEmpty("text is empty"));
 
 /** Either language may contain `{fare:ID}`, which compiles to that fare, such as "₩17,000". */
-export const TextSchema = v.strictObject({ en: SentenceSchema, ko: SentenceSchema });
+export const TextSchema = v.strictObject({ en: NonEmptyStringSchema, ko: NonEmptyStringSchema });
 
 export const IdsSchema = v.array(v.string());
 export const RequiredIdsSchema = v.pipe(IdsSchema, v.nonEmpty("expected at least one id"));
