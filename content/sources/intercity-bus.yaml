@@ -84,4 +84,4 @@ korea-experience-bus-classes:
   label: { en: Korea Experience, ko: 코리아 익스피리언스 }
   subject: { en: Bus classes and rest stops, ko: 버스 등급과 휴게소 }
   url: https://github.com/tepero80/korea-experience/blob/00cfff9c2f84/content/posts/intercity-bus-travel-booking-apps-and-routes.md
-  verifiedAt: 2026-02-08
+  verifiedAt: 2026-01-12
