@@ -57,7 +57,7 @@ export function AnswerPrompt({ isExpanded, onToggle }: AnswerPromptProps): React
 }
 
 const useStyles = createStylesHook(({ color, radius, space }) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: space.xxs, marginTop: space.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: space.xxs, marginTop: space.md },
   button: {
     paddingHorizontal: space.sm,
     borderRadius: radius.button,

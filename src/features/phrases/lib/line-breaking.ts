@@ -16,17 +16,22 @@ export interface TextSegment extends MeasuredText {
   isWordStart: boolean;
 }
 
-/** Splits `text` into words, and a word wider than MAX_WORD_WIDTH_EM into characters. */
 export function splitIntoSegments(text: string): TextSegment[] {
   const words = text.match(WORD_PATTERN) ?? [];
-  return words.flatMap((word) => {
-    const parts = estimateWidthEm(word) > MAX_WORD_WIDTH_EM ? Array.from(word) : [word];
-    return parts.map((part, index) => ({
+  return words.flatMap((word) =>
+    splitWord(word).map((part, index) => ({
       text: part,
       widthEm: estimateWidthEm(part),
       isWordStart: index === 0,
-    }));
-  });
+    })),
+  );
+}
+
+/** Splits before a parenthesis, as in "터미널(노포)", and a part over MAX_WORD_WIDTH_EM anywhere. */
+function splitWord(word: string): string[] {
+  return word
+    .split(/(?=\()/)
+    .flatMap((part) => (estimateWidthEm(part) > MAX_WORD_WIDTH_EM ? Array.from(part) : [part]));
 }
 
 /** Fills lines greedily. A segment wider than `maxWidthEm` overflows on a line of its own. */

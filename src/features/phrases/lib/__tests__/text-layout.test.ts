@@ -82,6 +82,12 @@ describe("fitParagraphs", () => {
     expect(fitSentence("중구 퇴계로\u00A0123", SMALL_BOX).lines).toContain("퇴계로\u00A0123");
   });
 
+  it("can break before a parenthesis", () => {
+    const { lines } = fitSentence("버스터미널(노포)까지", SMALL_BOX);
+
+    expect(lines).toEqual(["버스터미널", "(노포)까지"]);
+  });
+
   it("keeps text that has no spaces readable", () => {
     const { style } = fitSentence("서울특별시중구퇴계로".repeat(6), SMALL_BOX);
 
