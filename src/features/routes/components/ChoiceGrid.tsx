@@ -7,6 +7,7 @@ import { createStylesHook } from "@/components/use-theme";
 
 /** Just under 100, so that rounding to pixels never wraps the last cell of a row. */
 const ROW_WIDTH_PERCENT = 99.9;
+const CELL_MARGIN = 2;
 
 export interface Choice<Value> {
   value: Value;
@@ -81,13 +82,14 @@ export function ChoiceGrid<Value extends string | number>({
   );
 }
 
-const useStyles = createStylesHook(({ color, radius }) => ({
+const useStyles = createStylesHook(({ color, radius, size }) => ({
   grid: { flexDirection: "row", flexWrap: "wrap" },
   // Seven columns must fit a 320-point screen, where each is 44 points wide.
-  target: { minWidth: 0, padding: 2 },
+  target: { minWidth: 0 },
   cell: {
-    flexGrow: 1,
     justifyContent: "center",
+    minHeight: size.touchTarget - 2 * CELL_MARGIN,
+    margin: CELL_MARGIN,
     borderRadius: radius.button,
     backgroundColor: color.surface,
   },

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import type { Route } from "@/features/content/schema";
 import { rankRoutes, type RankingCriteria } from "@/features/routes/lib/rank-routes";
