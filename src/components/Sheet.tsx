@@ -37,7 +37,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
   const titleRef = useAccessibilityFocus(title);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isOverflowing, setIsOverflowing] = useState(false);
-  const hasDivider = isOverflowing && footer !== undefined;
+  const hasFooter = Boolean(footer);
+  const hasDivider = hasFooter && isOverflowing;
   const closeSheet = useCallback(() => sheetRef.current?.close(), []);
 
   useSheetRegistration();
@@ -98,7 +99,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
           </BottomSheetScrollView>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, hasDivider && styles.divided]}
+            style={[styles.footer, hasFooter && styles.opaque, hasDivider && styles.divided]}
           >
             <ActionBar>{footer}</ActionBar>
           </View>
@@ -108,7 +109,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
   );
 }
 
-const useStyles = createStylesHook(({ color, radius, space }) => ({
+const useStyles = createStylesHook(({ color, space }) => ({
   body: { flex: 1 },
   content: { gap: space.sm },
   header: {
@@ -119,7 +120,8 @@ const useStyles = createStylesHook(({ color, radius, space }) => ({
     marginBottom: -space.xs,
   },
   // The sheet takes its height from the scroll content, so the footer overlays padding in it.
-  footer: { position: "absolute", left: 0, right: 0, bottom: 0, backgroundColor: color.background },
+  footer: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  opaque: { backgroundColor: color.background },
   divided: { borderTopWidth: 1, borderTopColor: color.border },
   aboveDivider: { marginBottom: space.sm },
 }));
