@@ -23,7 +23,7 @@ export function findAlternativeRoutes(content: ContentIndex, disruption: Disrupt
     if (routes.length > 0) return routes;
   }
 
-  // The route's own alternatives start at its origin, and going back there replaces no train.
+  // `alternativeRouteIds` start at the origin, which would lead from a station to the airport.
   if (failedLine?.mode === "train" && isAtTransferHub(journey)) return [];
   // A retired route's snapshot may name routes that are gone too.
   return currentRoute.alternativeRouteIds

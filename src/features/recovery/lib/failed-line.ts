@@ -30,9 +30,10 @@ export function findFailedLine({
     .slice(startIndex)
     .flatMap((step) => step.line ?? []);
 
-  const selectedLine = upcomingLines.find((line) => line.mode === selectedMode);
-  const soldOutLine = type === "sold_out" ? upcomingLines.find(hasReservedSeats) : undefined;
-  return selectedLine ?? soldOutLine ?? upcomingLines[0] ?? currentStep.line;
+  const candidateLines =
+    type === "sold_out" ? upcomingLines.filter(hasReservedSeats) : upcomingLines;
+  const selectedLine = candidateLines.find((line) => line.mode === selectedMode);
+  return selectedLine ?? candidateLines[0] ?? upcomingLines[0] ?? currentStep.line;
 }
 
 function hasReservedSeats(line: TransitLine): boolean {
