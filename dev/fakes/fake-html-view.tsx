@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { HtmlViewProps } from "@/services/html-view";
 
-export interface FakeHtmlView {
+interface FakeHtmlView {
   HtmlView: ComponentType<HtmlViewProps>;
   /** What the app has posted to the page, oldest first. */
   receivedMessages: string[];

@@ -1,7 +1,7 @@
 import GeoJSONVT from "geojson-vt";
 
 import type { Coordinate } from "@/features/content/schema";
-import { createCenteredBox, getEnclosingBox } from "@/features/map/lib/pixel-geometry";
+import { createCenteredBox } from "@/features/map/lib/pixel-geometry";
 import { convertMetersToPixels, projectCoordinate } from "@/features/map/lib/projection";
 import {
   getTileKey,
@@ -13,6 +13,7 @@ import {
   type TileLayers,
   type TileSet,
 } from "@/features/map/lib/tile-set";
+import { projectExtent } from "@/features/map/lib/viewport";
 
 import { encodeTile } from "./encode-tile";
 import type { LayerFeature } from "./layer-feature";
@@ -29,10 +30,9 @@ const STREET_RADIUS_METERS = 400;
 /** Cuts the whole country. A sea tile is stored empty, so that no coarser ancestor replaces it. */
 export function cutBaseTiles(features: LayerFeature[]): TileSet {
   const cutTile = createTileCutter(features, MAX_BASE_ZOOM);
-  const addresses = BASE_ZOOMS.flatMap((zoom) => {
-    const corners = SOUTH_KOREA_CORNERS.map((corner) => projectCoordinate(corner, zoom));
-    return listTileAddresses({ ...getEnclosingBox(corners), zoom });
-  });
+  const addresses = BASE_ZOOMS.flatMap((zoom) =>
+    listTileAddresses({ ...projectExtent(SOUTH_KOREA_CORNERS, zoom), zoom }),
+  );
   return Object.fromEntries(addresses.map((address) => [getTileKey(address), cutTile(address)]));
 }
 

@@ -1,6 +1,8 @@
 import { build } from "esbuild";
+import { readFileSync } from "node:fs";
 
 const PAGE_DIRECTORY = "src/features/map/page";
+const LEAFLET_LICENSE_PATH = "node_modules/leaflet/LICENSE";
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
   "script-src 'unsafe-inline'",
@@ -12,6 +14,7 @@ const CONTENT_SECURITY_POLICY = [
 /** Returns the WebView page with Leaflet inlined. It holds no content: that arrives in messages. */
 export async function buildMapPage(): Promise<string> {
   const [script, styles] = await Promise.all([bundleFile("main.ts"), bundleFile("page.css")]);
+  const leafletLicense = readFileSync(LEAFLET_LICENSE_PATH, "utf8").replaceAll("\r\n", "\n");
   // Screen readers skip the drawing: the native list under it has the same pins.
   return `<!doctype html>
 <html lang="en">
@@ -26,6 +29,7 @@ export async function buildMapPage(): Promise<string> {
 <div id="map" aria-hidden="true"></div>
 <div id="compass" aria-hidden="true">N</div>
 <script>${script}</script>
+<!-- Leaflet: ${leafletLicense} -->
 </body>
 </html>
 `;

@@ -15,7 +15,7 @@ export const map = {
   caption: {
     noStreets: "Streets not shown",
     schematic: "Not the actual route",
-    credit: "© OpenStreetMap contributors",
+    credit: "©\u00A0OpenStreetMap contributors",
   },
   pins: {
     title: "On this step",

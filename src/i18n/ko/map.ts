@@ -17,7 +17,7 @@ export const map: typeof english = {
   caption: {
     noStreets: "도로 표시 없음",
     schematic: "실제 경로 아님",
-    credit: "© OpenStreetMap 기여자",
+    credit: "©\u00A0OpenStreetMap 기여자",
   },
   pins: {
     title: "이 단계의 장소",

@@ -10,6 +10,7 @@ import { layOutThumbnail } from "@/features/map/lib/thumbnail";
 import { ThumbnailTiles } from "./ThumbnailTiles";
 
 const PIN_RADIUS = 6.5;
+const RIDE_END_RADIUS = 3.5;
 
 interface ThumbnailDrawingProps {
   scene: MapScene;
@@ -18,7 +19,7 @@ interface ThumbnailDrawingProps {
 
 /** Covers its parent, which grows taller than the drawing with large text. */
 export function ThumbnailDrawing({ scene, colors }: ThumbnailDrawingProps): ReactNode {
-  const { viewport, rings, strokes, pins } = layOutThumbnail(scene, colors);
+  const { viewport, rings, strokes, rideEnds, pins } = layOutThumbnail(scene, colors);
 
   return (
     <Svg
@@ -36,6 +37,7 @@ export function ThumbnailDrawing({ scene, colors }: ThumbnailDrawingProps): Reac
           cy={y}
           r={radius}
           fill={colors.ringFill}
+          fillOpacity={1 / rings.length}
           stroke={colors.ringStroke}
           strokeWidth={0.75}
           strokeDasharray="2 3"
@@ -52,6 +54,9 @@ export function ThumbnailDrawing({ scene, colors }: ThumbnailDrawingProps): Reac
           strokeLinecap="round"
           strokeLinejoin="round"
         />
+      ))}
+      {rideEnds.map(({ x, y }, index) => (
+        <Circle key={index} cx={x} cy={y} r={RIDE_END_RADIUS} fill={colors.pin} />
       ))}
       {pins.map(({ x, y }, pinIndex) => (
         <Circle

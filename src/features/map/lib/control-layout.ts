@@ -1,7 +1,7 @@
 import type { Box } from "./pixel-geometry";
 
 // The page cannot measure the native controls above it, so their extents are declared here.
-const SCALE = { width: 140, height: 56 };
+const SCALE = { width: 140, height: 62 };
 const ZOOM_BUTTONS = { width: 160, height: 62 };
 const POSITION_BUTTON = { width: 200, height: 62 };
 const PIN_CLEARANCE = 24;

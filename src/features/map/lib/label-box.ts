@@ -14,16 +14,20 @@ const DIRECTIONS = [
   { x: 0, y: -1 },
   { x: 1, y: 0 },
   { x: -1, y: 0 },
-  { x: 0.6, y: 1 },
-  { x: -0.6, y: 1 },
-  { x: 0.6, y: -1 },
-  { x: -0.6, y: -1 },
+  { x: 0.4, y: 1 },
+  { x: -0.4, y: 1 },
+  { x: 0.4, y: -1 },
+  { x: -0.4, y: -1 },
+  { x: 0.75, y: 1 },
+  { x: -0.75, y: 1 },
+  { x: 0.75, y: -1 },
+  { x: -0.75, y: -1 },
 ];
 
 /** In pixels of gap: a label moves this much farther from its symbol to avoid each. */
 const COSTS = { crossesRide: 40, crossesLine: 10 };
 
-export interface LabelConstraints {
+interface LabelConstraints {
   /** A label lies entirely inside it. */
   labelArea: Box;
   /** A label overlaps none of them. */

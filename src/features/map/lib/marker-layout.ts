@@ -9,6 +9,8 @@ import { getVisibleSegments, type Viewport } from "./viewport";
 /** A pin's label may move past the exits that surround it; any other stays beside its symbol. */
 const LABEL_GAPS = { high: [2, 12, 24, 36], medium: [2], low: [2] };
 const ALWAYS_VISIBLE_KINDS: MapSymbol["kind"][] = ["pin", "position"];
+const COVERABLE_KINDS: MapSymbol["kind"][] = ["stationDot", "labelAnchor"];
+const LABEL_MARGIN = 6;
 
 export interface LayoutOptions {
   scene: MapScene;
@@ -19,7 +21,7 @@ export interface LayoutOptions {
   measureLabel: (label: MarkerLabel) => Size;
 }
 
-export interface PlacedSymbol {
+interface PlacedSymbol {
   marker: MapMarker;
   box: Box;
 }
@@ -55,9 +57,15 @@ export function placeSymbols(markers: MapMarker[], options: LayoutOptions): Plac
 /** Returns the labels that fit. Equal titles, as at an interchange, are displayed once. */
 export function placeLabels(symbols: PlacedSymbol[], options: LayoutOptions): PlacedLabel[] {
   const { scene, viewport, controlBoxes, measureLabel } = options;
-  const solidSymbols = symbols.filter(({ marker }) => marker.symbol.kind !== "stationDot");
+  const solidSymbols = symbols.filter(
+    ({ marker }) => !COVERABLE_KINDS.includes(marker.symbol.kind),
+  );
   const constraints = {
-    labelArea: viewport,
+    labelArea: {
+      ...viewport,
+      x: viewport.x + LABEL_MARGIN,
+      width: viewport.width - 2 * LABEL_MARGIN,
+    },
     obstacles: [...controlBoxes, ...solidSymbols.map(({ box }) => box)],
     rideSegments: getVisibleSegments(scene.ride?.path ?? [], viewport),
     lineSegments: scene.lines.flatMap(({ path }) => getVisibleSegments(path, viewport)),

@@ -1,12 +1,17 @@
 import { getEntities, type ContentIndex } from "@/features/content/lib/content-index";
 import type { Coordinate, Station, TransitLine } from "@/features/content/schema";
 
+import type { Box } from "./pixel-geometry";
+import { projectExtent } from "./viewport";
+
 export type LocatedStation = Station & Coordinate;
 
 export interface NetworkLine {
   line: TransitLine;
   stations: LocatedStation[];
   path: Coordinate[];
+  /** Encloses `path` at zoom 0, so that a distant line is skipped without projecting it. */
+  extent: Box;
 }
 
 const linesByContent = new WeakMap<ContentIndex, NetworkLine[]>();
@@ -19,13 +24,6 @@ export function pickCoordinate({ lat, lng }: Coordinate): Coordinate {
   return { lat, lng };
 }
 
-export function findStationAt(
-  content: ContentIndex,
-  { lat, lng }: Coordinate,
-): Station | undefined {
-  return content.bundle.stations.find((station) => station.lat === lat && station.lng === lng);
-}
-
 /** Returns the lines that list their stations. It is cached because every Step Card needs it. */
 export function getNetworkLines(content: ContentIndex): NetworkLine[] {
   const lines = linesByContent.get(content) ?? buildNetworkLines(content);
@@ -36,6 +34,7 @@ export function getNetworkLines(content: ContentIndex): NetworkLine[] {
 function buildNetworkLines(content: ContentIndex): NetworkLine[] {
   return content.bundle.transitLines.flatMap((line) => {
     const stations = getEntities(content.stations, line.stationIds).filter(isLocated);
-    return stations.length < 2 ? [] : { line, stations, path: stations.map(pickCoordinate) };
+    const path = stations.map(pickCoordinate);
+    return path.length < 2 ? [] : { line, stations, path, extent: projectExtent(path, 0) };
   });
 }

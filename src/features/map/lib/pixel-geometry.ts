@@ -25,6 +25,10 @@ export function getEnclosingBox(points: Point[]): Box {
   return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 
+export function scaleBox({ x, y, width, height }: Box, factor: number): Box {
+  return { x: x * factor, y: y * factor, width: width * factor, height: height * factor };
+}
+
 export function overlapsBox(first: Box, second: Box): boolean {
   return (
     first.x < second.x + second.width &&

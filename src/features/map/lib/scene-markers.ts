@@ -4,7 +4,7 @@ import { getLabel, getName, type Language } from "@/lib/localized-text";
 
 import { formatMeters } from "./format-meters";
 import { getLabelTexts, type MapMarker } from "./marker";
-import { findStationAt, isLocated, pickCoordinate } from "./network";
+import { isLocated, pickCoordinate } from "./network";
 import { buildNetworkMarkers } from "./network-markers";
 import { offsetNorth } from "./projection";
 import type { DistanceRing, MapScene } from "./scene";
@@ -18,16 +18,11 @@ export function buildSceneMarkers(
   content: ContentIndex,
   language: Language,
 ): MapMarker[] {
-  const pinMarkers = scene.pins.map((pin, pinIndex): MapMarker => {
-    // A pin hides the station under it, so it takes over that station's name.
-    const station = findStationAt(content, pin);
-    const name = station ? getName(station) : getLabel(pin);
-    return {
-      coordinate: pickCoordinate(pin),
-      symbol: { kind: "pin", pinIndex },
-      label: { ...getLabelTexts(name, language), emphasis: "high" },
-    };
-  });
+  const pinMarkers = scene.pins.map((pin, pinIndex): MapMarker => ({
+    coordinate: pickCoordinate(pin),
+    symbol: { kind: "pin", pinIndex },
+    label: { ...getLabelTexts(getLabel(pin), language), emphasis: "high" },
+  }));
   const stopMarkers = step.stops.filter(isLocated).map((stop): MapMarker => ({
     coordinate: pickCoordinate(stop),
     symbol: { kind: "stop", color: scene.ride?.isSchematic ? undefined : scene.ride?.color },

@@ -29,8 +29,9 @@ export function getSceneStrokes(scene: MapScene, zoom: number, colors: MapColors
     color: colors.runway,
     width: Math.max(convertMetersToPixels(RUNWAY_WIDTH_METERS, from.lat, zoom), 1),
   }));
-  const lines = scene.lines.map((line) => ({
-    ...line,
+  const lines = scene.lines.map(({ path, color }) => ({
+    path,
+    color,
     width: getLineWidth(zoom),
     opacity: scene.ride ? MUTED_LINE_OPACITY : 1,
   }));
@@ -43,7 +44,7 @@ export function getDotPattern(width: number): number[] {
 }
 
 /** Lightens a dark line color, such as the navy of KTX, that would vanish on the dark map. */
-export function getRideColor({ color }: RidePath, colors: MapColors): string {
+function getRideColor({ color }: RidePath, colors: MapColors): string {
   const isTooDark =
     colord(colors.land).isDark() && colord(color).brightness() < MIN_BRIGHTNESS_ON_DARK;
   return isTooDark ? colord(color).lighten(0.32).toHex() : color;

@@ -2,7 +2,8 @@ import type { ContentIndex } from "@/features/content/lib/content-index";
 import type { ItineraryStep } from "@/features/content/lib/itinerary";
 import type { Coordinate, Pin, Runway, Step } from "@/features/content/schema";
 
-import { findStationAt, getNetworkLines, pickCoordinate } from "./network";
+import { getNetworkLines, pickCoordinate } from "./network";
+import type { Box } from "./pixel-geometry";
 import { measureDistance } from "./projection";
 import { buildRidePath, type RidePath } from "./ride-path";
 
@@ -20,7 +21,7 @@ export interface MapScene {
   ride?: RidePath;
   /** Empty unless the scene is a close-up of one station area. */
   rings: DistanceRing[];
-  lines: { color: string; path: Coordinate[] }[];
+  lines: { color: string; path: Coordinate[]; extent: Box }[];
   runways: Runway[];
 }
 
@@ -32,12 +33,12 @@ export function buildScene(step: ItineraryStep, content: ContentIndex): MapScene
 
   const network = getNetworkLines(content);
   const ride = buildRidePath(step, network);
-  const ringCenter = pins.find((pin) => findStationAt(content, pin)) ?? firstPin;
+  const ringCenter = pins.find((pin) => isAtStation(pin, content)) ?? firstPin;
   return {
     pins,
     ride,
     rings: ride ? [] : buildRings(pickCoordinate(ringCenter), pins),
-    lines: network.map(({ line, path }) => ({ color: line.color, path })),
+    lines: network.map(({ line, path, extent }) => ({ color: line.color, path, extent })),
     runways: content.bundle.runways,
   };
 }
@@ -56,6 +57,10 @@ function mirrorCoordinate({ lat, lng }: Coordinate, center: Coordinate): Coordin
 function getStepPins({ pins, lat, lng, instructionEn, instructionKo }: Step): Pin[] {
   if (pins.length > 0 || lat === null || lng === null) return pins;
   return [{ label: instructionEn, labelKo: instructionKo, lat, lng }];
+}
+
+function isAtStation({ lat, lng }: Pin, content: ContentIndex): boolean {
+  return content.bundle.stations.some((station) => station.lat === lat && station.lng === lng);
 }
 
 /** Returns rings out to the farthest pin, or none if it lies beyond the largest radius. */

@@ -12,7 +12,7 @@ interface PaintStyle {
   stroke?: { color: string; width: number };
 }
 
-export interface TilePaint extends PaintStyle {
+interface TilePaint extends PaintStyle {
   layerName: TileLayerName;
   pathData: string;
 }

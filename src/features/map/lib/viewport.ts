@@ -21,8 +21,13 @@ interface FitOptions extends Size {
   maxZoom: number;
 }
 
+/** Returns the box that encloses `coordinates`, in Web Mercator pixels at `zoom`. */
+export function projectExtent(coordinates: Coordinate[], zoom: number): Box {
+  return getEnclosingBox(coordinates.map((coordinate) => projectCoordinate(coordinate, zoom)));
+}
+
 export function fitViewport(coordinates: Coordinate[], options: FitOptions): Viewport {
-  const extent = getEnclosingBox(coordinates.map((coordinate) => projectCoordinate(coordinate, 0)));
+  const extent = projectExtent(coordinates, 0);
   const scale = Math.min(
     (options.width - 2 * options.padding) / extent.width,
     (options.height - 2 * options.padding) / extent.height,

@@ -39,7 +39,7 @@ export function createMap(elementId: string): LeafletMap {
     // observeSize replaces it: a window fires no `resize` event for its first layout.
     trackResize: false,
   });
-  control.scale({ position: "topleft", imperial: false, maxWidth: 84 }).addTo(map);
+  control.scale({ position: "topleft", imperial: false, maxWidth: 68 }).addTo(map);
   return map;
 }
 

@@ -54,6 +54,7 @@ body:not(.has-content) {
   font-weight: 700;
   line-height: 1.2;
   text-align: center;
+  text-wrap: balance;
   word-break: keep-all;
   overflow-wrap: anywhere;
   /* A halo, which keeps the text legible over lines and water. */
@@ -66,6 +67,7 @@ body:not(.has-content) {
 }
 
 .label-high {
+  max-width: 140px;
   padding: 4px 8px;
   border-radius: 8px;
   background: var(--casing);
@@ -82,9 +84,13 @@ body:not(.has-content) {
 
 #compass {
   position: absolute;
-  top: 20px;
-  left: 20px;
-  z-index: 1000;
+  top: 13px;
+  left: 12px;
+  z-index: 900;
+  /* The right padding is the backdrop of the scale. */
+  padding: 9px 92px 9px 18px;
+  border-radius: 24px;
+  background: var(--casing);
   color: var(--text);
   font-size: 11px;
   font-weight: 700;
@@ -103,7 +109,7 @@ body:not(.has-content) {
 }
 
 #map .leaflet-control-scale {
-  margin: 28px 0 0 46px;
+  margin: 27px 0 0 54px;
 }
 
 #map .leaflet-control-scale-line {

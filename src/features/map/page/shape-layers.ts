@@ -18,7 +18,8 @@ export function createShapeLayers(
       weight: 1,
       dashArray: [3, 5],
       fillColor: colors.ringFill,
-      fillOpacity: 1,
+      // The fills add up toward the center, and must not hide the streets there.
+      fillOpacity: 1 / scene.rings.length,
       interactive: false,
     }),
   );

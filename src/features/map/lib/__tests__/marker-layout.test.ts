@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import type { MapMarker } from "@/features/map/lib/marker";
 import { placeLabels, placeSymbols, type LayoutOptions } from "@/features/map/lib/marker-layout";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { lightTheme } from "@/constants/theme";
 import { getMapColors } from "@/features/map/lib/map-colors";
