@@ -31,6 +31,7 @@ body:not(.has-content) {
 }
 
 .symbol {
+  flex: none;
   box-sizing: border-box;
   font-size: 12px;
   font-weight: 700;
