@@ -1,5 +1,3 @@
-const NODE_TEST_PATTERN = "\\.node\\.test\\.ts$";
-
 function createTransform(platform) {
   const caller = { name: "metro", bundler: "jest", platform };
   const transformer = ["babel-jest", { presets: ["babel-preset-expo"], caller }];
@@ -12,7 +10,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src"],
     testMatch: ["**/*.test.{ts,tsx}"],
-    testPathIgnorePatterns: [NODE_TEST_PATTERN],
+    testPathIgnorePatterns: ["\\.node\\.test\\.ts$"],
     setupFiles: ["<rootDir>/src/__tests__/support/mock-bottom-sheet.ts"],
     resolver: "react-native-worklets/jest/resolver",
     transform: createTransform(platform),
@@ -26,10 +24,10 @@ function createPhoneProject(platform) {
 
 // Build scripts, and the tests in src/ that need real sockets or child processes.
 const nodeProject = {
-  displayName: "scripts",
+  displayName: "node",
   testEnvironment: "node",
   roots: ["<rootDir>/scripts", "<rootDir>/src"],
-  testRegex: ["/scripts/.*\\.test\\.ts$", NODE_TEST_PATTERN],
+  testMatch: ["<rootDir>/scripts/**/*.test.ts", "**/*.node.test.ts"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@dev/(.*)$": "<rootDir>/dev/$1" },
   transform: createTransform("ios"),
   transformIgnorePatterns: ["/node_modules/(?!(@hyunbinseo|geojson-vt|expo/virtual))"],

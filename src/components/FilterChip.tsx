@@ -58,7 +58,7 @@ const useStyles = createStylesHook(({ color, radius, space }) => ({
     justifyContent: "center",
     gap: 6,
     minHeight: 38,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xxs,
     borderWidth: 1,
     borderColor: color.border,

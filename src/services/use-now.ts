@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
-import { useServices } from "./services-context";
+import { MINUTE_MS } from "@/lib/korea-time";
 
-const MINUTE_MS = 60_000;
+import { useServices } from "./services-context";
 
 /** Returns the current time, refreshed on each minute boundary and when the app becomes active. */
 export function useNow(): Date {

@@ -39,6 +39,10 @@ export const journey = {
       none: "Nothing to pay here",
     },
   },
+  surcharge: {
+    title: "{{percent}}% night surcharge now",
+    message: "Expect {{fare}} at this hour.",
+  },
   summary: { fare: "Fare", elapsed: "Took", steps: "Steps" },
   retired: {
     title: "Route retired",

@@ -41,6 +41,7 @@ export const journey: typeof english = {
       none: "여기서는 결제하지 않아요",
     },
   },
+  surcharge: { title: "지금은 심야 할증 {{percent}}%", message: "이 시간의 예상 요금: {{fare}}" },
   summary: { fare: "요금", elapsed: "걸린 시간", steps: "단계" },
   retired: {
     title: "안내가 종료된 경로",

@@ -10,6 +10,7 @@ import { MenuSection } from "@/components/MenuSection";
 import { NoticeBanner } from "@/components/NoticeBanner";
 import { Screen } from "@/components/Screen";
 import { ScrollBody } from "@/components/ScrollBody";
+import { LodgingCard } from "@/features/lodging/components/LodgingCard";
 import { SaveFailureBar } from "@/features/traveler/components/SaveFailureBar";
 import { useActiveJourney } from "@/features/traveler/hooks/use-active-journey";
 import { useOriginHub } from "@/features/traveler/hooks/use-origin-hub";
@@ -57,6 +58,7 @@ export function HomeScreen(): ReactNode {
         )}
         <HomeShortcuts />
         {!activeJourney && <QuickPicks hub={originHub} />}
+        <LodgingCard variant="home" />
       </ScrollBody>
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,7 +7,7 @@ import { Section } from "@/components/Section";
 import { getHubShortName } from "@/features/content/lib/entity-fields";
 import type { Hub } from "@/features/content/schema";
 import { useContent } from "@/features/content/stores/content-store";
-import { useUsageReporter } from "@/features/usage/hooks/use-usage-reporter";
+import { useOpenDestination } from "@/features/destinations/hooks/use-open-destination";
 import { useLocalize } from "@/i18n/use-localize";
 import { getName } from "@/lib/localized-text";
 
@@ -19,15 +18,10 @@ interface QuickPicksProps {
 export function QuickPicks({ hub }: QuickPicksProps): ReactNode {
   const { t } = useTranslation();
   const localize = useLocalize();
-  const reportUsage = useUsageReporter();
+  const openDestination = useOpenDestination();
   const destinations = useContent().destinationsByHubId.get(hub.id) ?? [];
   const quickPicks = destinations.filter((destination) => destination.isQuickPick);
   if (quickPicks.length === 0) return null;
-
-  function openDestination(destinationId: string): void {
-    reportUsage({ name: "destination_selected", destinationId });
-    router.navigate({ pathname: "/destinations/[destinationId]", params: { destinationId } });
-  }
 
   return (
     <Section label={t("home.quickPicks", { hub: localize(getHubShortName(hub)) })}>

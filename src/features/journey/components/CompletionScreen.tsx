@@ -11,6 +11,7 @@ import { Screen } from "@/components/Screen";
 import { ScrollBody } from "@/components/ScrollBody";
 import { createStylesHook } from "@/components/use-theme";
 import { isRepeatedTap } from "@/features/journey/lib/repeated-tap";
+import { LodgingCard } from "@/features/lodging/components/LodgingCard";
 import { SaveFailureBar } from "@/features/traveler/components/SaveFailureBar";
 import { useTravelerState } from "@/features/traveler/stores/traveler-store";
 import { useLanguage, useLocalize } from "@/i18n/use-localize";
@@ -57,6 +58,7 @@ export function CompletionScreen({ journeyId }: CompletionScreenProps): ReactNod
           )}
         </View>
         <CompletionSummary journey={journey} />
+        <LodgingCard variant="arrival" />
       </ScrollBody>
     </Screen>
   );

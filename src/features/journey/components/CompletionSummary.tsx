@@ -8,8 +8,8 @@ import { LabeledValue } from "@/components/LabeledValue";
 import { RangeText } from "@/components/RangeText";
 import { SplitRow } from "@/components/SplitRow";
 import { LineSequence } from "@/features/content/components/LineSequence";
-import { getRouteFare } from "@/features/content/lib/entity-fields";
 import { resolveItinerary } from "@/features/content/lib/itinerary";
+import { getFareAt } from "@/features/content/lib/surcharge";
 import { useContent } from "@/features/content/stores/content-store";
 import type { Journey } from "@/features/traveler/lib/traveler-state";
 import { useLocalize } from "@/i18n/use-localize";
@@ -42,7 +42,11 @@ export function CompletionSummary({ journey }: CompletionSummaryProps): ReactNod
         </LabeledValue>
         {route && (
           <LabeledValue label={t("journey.summary.fare")}>
-            <RangeText range={getRouteFare(route)} unit="krw" variant="subheading" />
+            <RangeText
+              range={getFareAt(route, new Date(journey.startedAt))}
+              unit="krw"
+              variant="subheading"
+            />
           </LabeledValue>
         )}
       </SplitRow>

@@ -5,17 +5,21 @@ import { useAccessibilityFocus } from "@/components/use-accessibility-focus";
 import { BookingButton } from "@/features/content/components/BookingButton";
 import { getInstruction } from "@/features/content/lib/entity-fields";
 import type { ItineraryStep } from "@/features/content/lib/itinerary";
+import type { Route } from "@/features/content/schema";
+import { LodgingCard } from "@/features/lodging/components/LodgingCard";
 import { MapThumbnail } from "@/features/map/components/MapThumbnail";
 import { useLocalize } from "@/i18n/use-localize";
 
 import { StepDetails } from "./StepDetails";
 import { StepMetadata } from "./StepMetadata";
+import { SurchargeNotice } from "./SurchargeNotice";
 
 interface StepCardProps {
+  route: Route;
   step: ItineraryStep;
 }
 
-export function StepCard({ step }: StepCardProps): ReactNode {
+export function StepCard({ route, step }: StepCardProps): ReactNode {
   const localize = useLocalize();
   const instructionRef = useAccessibilityFocus(step.id);
 
@@ -26,6 +30,8 @@ export function StepCard({ step }: StepCardProps): ReactNode {
         {localize(getInstruction(step))}
       </AppText>
       {step.bookingUrl !== null && <BookingButton url={step.bookingUrl} />}
+      {step.line?.mode === "taxi" && <LodgingCard variant="taxi" />}
+      {step.fareMinKrw !== null && <SurchargeNotice route={route} />}
       <StepDetails step={step} />
       <MapThumbnail step={step} />
     </>

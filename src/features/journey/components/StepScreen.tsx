@@ -15,6 +15,7 @@ import { createStylesHook } from "@/components/use-theme";
 import { useContent } from "@/features/content/stores/content-store";
 import { isRouteRetired } from "@/features/journey/lib/journey-transitions";
 import { formatProgress } from "@/features/journey/lib/step-labels";
+import { useKoreanVoice } from "@/features/phrases/hooks/use-korean-voice";
 import { SaveFailureBar } from "@/features/traveler/components/SaveFailureBar";
 import { getCurrentStep } from "@/features/traveler/lib/journey-selectors";
 import type { ActiveJourney } from "@/features/traveler/lib/traveler-state";
@@ -37,6 +38,8 @@ export function StepScreen({ journey }: StepScreenProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<"stepList" | "endJourney" | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const step = getCurrentStep(journey);
+  // Starts the voice lookup, so that Show Korean opens with its final set of buttons.
+  useKoreanVoice();
 
   const sheets = {
     stepList: (
@@ -83,7 +86,7 @@ export function StepScreen({ journey }: StepScreenProps): ReactNode {
               message={t("journey.retired.message")}
             />
           )}
-          <StepCard step={step} />
+          <StepCard route={journey.routeSnapshot.route} step={step} />
         </ScrollBody>
       </StepTransition>
     </Screen>

@@ -22,14 +22,14 @@ interface StopListProps {
   step: ItineraryStep;
 }
 
-/** The stops of a ride. Renders nothing for any other step. */
+/** The stops of a bus or train ride. Renders nothing for any other step. */
 export function StopList({ step }: StopListProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const localize = useLocalize();
   const [isExpanded, setIsExpanded] = useState(false);
   const { transitLeg, stops, line } = step;
-  if (!transitLeg || !line) return null;
+  if (!transitLeg || !line || line.mode === "taxi") return null;
 
   const { direction } = transitLeg;
   const isDirectionOnSign = direction?.en === step.signTextEn;
