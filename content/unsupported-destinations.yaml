@@ -38,6 +38,22 @@ aewol:
   name: { en: Aewol, ko: 애월 }
 
 # Seoul
+sangdo:
+  name: { en: Sangdo, ko: 상도 }
+sindang:
+  name: { en: Sindang, ko: 신당 }
+mullae:
+  name: { en: Mullae, ko: 문래 }
+banpo:
+  name: { en: Banpo, ko: 반포 }
+daechi:
+  name: { en: Daechi, ko: 대치 }
+olympic-park:
+  name: { en: Olympic Park, ko: 올림픽공원 }
+war-memorial:
+  name: { en: War Memorial, ko: 전쟁기념관 }
+national-museum-of-korea:
+  name: { en: National Museum of Korea, ko: 국립중앙박물관 }
 yeouido:
   name: { en: Yeouido, ko: 여의도 }
   aliases: [Yoido, Youido, 汝矣岛, 汝矣島]
@@ -164,6 +180,8 @@ muuido:
   name: { en: Muuido, ko: 무의도 }
 
 # Gyeonggi
+gyeonggi:
+  name: { en: Gyeonggi, ko: 경기도 }
 gwangju-gyeonggi:
   name: { en: Gwangju (Gyeonggi), ko: 경기 광주 }
   aliases: [Gyeonggi Gwangju, Gwangju Gyeonggi, 경기도 광주]
@@ -262,6 +280,8 @@ cheongpyeong:
   name: { en: Cheongpyeong, ko: 청평 }
 
 # Gangwon
+gangwon:
+  name: { en: Gangwon, ko: 강원도 }
 nami-island:
   name: { en: Nami Island, ko: 남이섬 }
   aliases: [Nami, Namiseom, 南怡岛, 南怡島]
@@ -316,6 +336,8 @@ goseong:
   aliases: [Kosong]
 
 # Chungcheong
+boeun:
+  name: { en: Boeun, ko: 보은 }
 cheongju:
   name: { en: Cheongju, ko: 청주 }
   aliases: [Chongju, Cheongju Airport, 清州]
@@ -381,6 +403,16 @@ goesan:
   name: { en: Goesan, ko: 괴산 }
 
 # Jeolla
+jangheung:
+  name: { en: Jangheung, ko: 장흥 }
+goheung:
+  name: { en: Goheung, ko: 고흥 }
+hwasun:
+  name: { en: Hwasun, ko: 화순 }
+jinan:
+  name: { en: Jinan, ko: 진안 }
+hampyeong:
+  name: { en: Hampyeong, ko: 함평 }
 gunsan:
   name: { en: Gunsan, ko: 군산 }
   aliases: [Kunsan]
@@ -454,6 +486,12 @@ jirisan:
   aliases: [Chirisan]
 
 # Gyeongsang
+haman:
+  name: { en: Haman, ko: 함안 }
+hamyang:
+  name: { en: Hamyang, ko: 함양 }
+uiseong:
+  name: { en: Uiseong, ko: 의성 }
 andong:
   name: { en: Andong, ko: 안동 }
   aliases: [Hahoe, Hahoe Village, 하회마을, 安东, 安東]

@@ -2,7 +2,7 @@ arex-express:
   name: { en: Airport Express, ko: 공항철도 직통열차 }
   badge: { en: Express, ko: 직통 }
   mode: airport_express
-  color: "#F08C1E"
+  color: "#F2711C"
   contact: arex-lost-items
   fare: arex-express
   # 28 trains each way in 17.4 hours.

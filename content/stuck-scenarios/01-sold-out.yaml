@@ -2,7 +2,7 @@ sold-out:
   type: sold_out
   title: { en: The train is sold out, ko: 열차가 매진됐어요 }
   modes: [train, airport_express, airport_bus, intercity_bus]
-  stepTypes: [reserve, buy]
+  stepTypes: [reserve, buy, transfer]
   offersAlternative: true
   phrase: stuck-standing-ticket
   phraseByMode:
