@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
+import { useWindowDimensions, type StyleProp, type ViewStyle } from "react-native";
 
 import type { ColorPair } from "@/constants/theme";
 
@@ -8,6 +8,9 @@ import { AppIcon } from "./AppIcon";
 import { AppPressable } from "./AppPressable";
 import { AppText } from "./AppText";
 import { createStylesHook, useTheme } from "./use-theme";
+
+/** In a narrower window, two buttons side by side have room only for their labels. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 export const BUTTON_COLORS = {
   primary: { background: "primary", foreground: "onPrimary" },
@@ -45,6 +48,7 @@ export function Button({
   const styles = useStyles();
   const { color } = useTheme();
   const { background, foreground } = BUTTON_COLORS[variant];
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
 
   return (
     <AppPressable
@@ -61,7 +65,7 @@ export function Button({
         style,
       ]}
     >
-      {icon && <AppIcon icon={icon} color={foreground} />}
+      {icon && hasRoomForIcon && <AppIcon icon={icon} color={foreground} />}
       <AppText
         variant={size === "large" ? "controlLarge" : "control"}
         color={foreground}

@@ -1,4 +1,4 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
@@ -41,7 +41,7 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
       />
       {errorMessage !== undefined && (
         <View accessible role="alert" aria-live="polite">
-          <IconLabel icon={CircleAlert} label={errorMessage} color="primaryText" />
+          <IconLabel icon={TriangleAlert} label={errorMessage} color="primaryText" />
         </View>
       )}
     </View>

@@ -1,10 +1,7 @@
-import { colord, extend } from "colord";
-import a11yPlugin from "colord/plugins/a11y";
+import Color from "color";
 
 import { BUTTON_COLORS } from "@/components/Button";
 import { darkTheme, lightTheme, TONE_COLORS, type ColorToken } from "@/constants/theme";
-
-extend([a11yPlugin]);
 
 const PAGE_TEXT_TOKENS: ColorToken[] = [
   "textPrimary",
@@ -36,7 +33,9 @@ describe.each([
   it.each(colorPairs)(
     "gives $foreground on $background a contrast of 4.5",
     ({ background, foreground }) => {
-      expect(colord(color[foreground]).contrast(color[background])).toBeGreaterThanOrEqual(4.5);
+      expect(Color(color[foreground]).contrast(Color(color[background]))).toBeGreaterThanOrEqual(
+        4.5,
+      );
     },
   );
 });

@@ -1,14 +1,12 @@
-import { colord, extend } from "colord";
-import a11yPlugin from "colord/plugins/a11y";
+import Color from "color";
 
 import { lightTheme } from "@/constants/theme";
 import type { TransitLine } from "@/features/content/schema";
 
-extend([a11yPlugin]);
-
 const LIGHT_TEXT = lightTheme.color.onInverseSurface;
 const DARK_TEXT = lightTheme.color.textPrimary;
-const DARKEN_STEP = 0.02;
+const MIN_CONTRAST = 4.5;
+const DARKEN_RATIO = 0.05;
 
 export interface LineColors {
   background: string;
@@ -20,10 +18,12 @@ export interface LineColors {
  * color, so it takes dark text where that keeps the official fill; other fills darken under white.
  */
 export function getLineColors(line: Pick<TransitLine, "color" | "mode">): LineColors {
-  let fill = colord(line.color);
-  if (line.mode === "subway" && fill.isReadable(DARK_TEXT)) {
+  let fill = Color(line.color);
+  if (line.mode === "subway" && fill.contrast(Color(DARK_TEXT)) >= MIN_CONTRAST) {
     return { background: line.color, foreground: DARK_TEXT };
   }
-  while (!fill.isReadable(LIGHT_TEXT)) fill = colord(fill.darken(DARKEN_STEP).toHex());
-  return { background: fill.toHex(), foreground: LIGHT_TEXT };
+  while (fill.contrast(Color(LIGHT_TEXT)) < MIN_CONTRAST) {
+    fill = Color(fill.darken(DARKEN_RATIO).hex());
+  }
+  return { background: fill.hex(), foreground: LIGHT_TEXT };
 }

@@ -12,7 +12,7 @@ export function computeBundleChecksum(
   bundleJson: object,
   computeSha256: ComputeSha256,
 ): Promise<string> {
-  return computeSha256(JSON.stringify({ ...bundleJson, checksum: undefined }));
+  return computeSha256(serializeJson({ ...bundleJson, checksum: undefined }));
 }
 
 /**
@@ -39,4 +39,13 @@ export async function verifyContentBundle(
     );
   }
   return content;
+}
+
+// The schema ignores unknown keys, so excessive nesting under one first fails here.
+function serializeJson(value: object): string {
+  try {
+    return JSON.stringify(value);
+  } catch (error) {
+    throw new ContentError("invalid_json", `bundle is nested too deeply: ${String(error)}`);
+  }
 }

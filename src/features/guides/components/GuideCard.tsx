@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -11,9 +11,6 @@ import { getTitle } from "@/lib/localized-text";
 
 import { TopicArtwork } from "./TopicArtwork";
 
-/** Fits a long word at 100% text size. It scales with the text, so the grid wraps before words do. */
-const MIN_CARD_WIDTH = 110;
-
 interface GuideCardProps {
   guide: Guide;
 }
@@ -21,14 +18,13 @@ interface GuideCardProps {
 export function GuideCard({ guide }: GuideCardProps): ReactNode {
   const styles = useStyles();
   const localize = useLocalize();
-  const { fontScale } = useWindowDimensions();
 
   return (
     <Card
       onPress={() =>
         router.navigate({ pathname: "/guides/[guideId]", params: { guideId: guide.id } })
       }
-      style={[styles.card, { minWidth: MIN_CARD_WIDTH * fontScale }]}
+      style={styles.card}
     >
       <TopicArtwork topic={guide.topic} variant="banner" />
       <View style={styles.text}>
@@ -44,6 +40,6 @@ export function GuideCard({ guide }: GuideCardProps): ReactNode {
 }
 
 const useStyles = createStylesHook(({ space }) => ({
-  card: { flexBasis: "40%", flexGrow: 1, gap: 0, padding: 0, overflow: "hidden" },
+  card: { flexGrow: 1, gap: 0, padding: 0, overflow: "hidden" },
   text: { gap: 2, padding: space.sm },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { CardGrid } from "@/components/CardGrid";
 import { Screen } from "@/components/Screen";
 import { ScrollBody } from "@/components/ScrollBody";
 import { Section } from "@/components/Section";
@@ -27,11 +28,11 @@ export function GuidesScreen(): ReactNode {
           <AppText color="textSecondary">{t("guides.subtitle")}</AppText>
         </View>
         <Section label={t("guides.topics")}>
-          <View style={styles.grid}>
+          <CardGrid>
             {guides.map((guide) => (
               <GuideCard key={guide.id} guide={guide} />
             ))}
-          </View>
+          </CardGrid>
         </Section>
         <BookingSiteList />
       </ScrollBody>
@@ -41,5 +42,4 @@ export function GuidesScreen(): ReactNode {
 
 const useStyles = createStylesHook(({ space }) => ({
   header: { gap: space.xxs },
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
 }));

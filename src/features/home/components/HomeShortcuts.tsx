@@ -3,12 +3,12 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { CardGrid } from "@/components/CardGrid";
 import { IconTile } from "@/components/IconTile";
-import { createStylesHook } from "@/components/use-theme";
 
 const SHORTCUTS = [
   { labelKey: "guides", href: "/guides", icon: BookOpen, tone: "neutral" },
@@ -16,11 +16,10 @@ const SHORTCUTS = [
 ] as const;
 
 export function HomeShortcuts(): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation();
 
   return (
-    <View style={styles.grid}>
+    <CardGrid>
       {SHORTCUTS.map(({ labelKey, href, icon, tone }) => (
         <Card key={labelKey} onPress={() => router.navigate(href)} style={styles.card}>
           <IconTile icon={icon} tone={tone} />
@@ -32,11 +31,10 @@ export function HomeShortcuts(): ReactNode {
           </View>
         </Card>
       ))}
-    </View>
+    </CardGrid>
   );
 }
 
-const useStyles = createStylesHook(({ space }) => ({
-  grid: { flexDirection: "row", gap: space.sm },
-  card: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

@@ -30,7 +30,7 @@ export function StepCard({ route, step }: StepCardProps): ReactNode {
         {localize(getInstruction(step))}
       </AppText>
       {step.bookingUrl !== null && <BookingButton url={step.bookingUrl} />}
-      {step.line?.mode === "taxi" && <LodgingCard variant="taxi" />}
+      {step.line?.mode === "taxi" && step.stepType !== "exit" && <LodgingCard variant="taxi" />}
       {step.fareMinKrw !== null && <SurchargeNotice route={route} />}
       <StepDetails step={step} />
       <MapThumbnail step={step} />

@@ -1,4 +1,4 @@
-import { colord } from "colord";
+import Color from "color";
 
 import type { Coordinate } from "@/features/content/schema";
 
@@ -11,7 +11,7 @@ const RUNWAY_WIDTH_METERS = 60;
 const RIDE_WIDTH = 5;
 const CASING_WIDTH = 2;
 const MUTED_LINE_OPACITY = 0.38;
-const MIN_BRIGHTNESS_ON_DARK = 0.4;
+const MIN_LUMINOSITY_ON_DARK = 0.13;
 
 export interface Stroke {
   path: Coordinate[];
@@ -46,8 +46,8 @@ export function getDotPattern(width: number): number[] {
 /** Lightens a dark line color, such as the navy of KTX, that would vanish on the dark map. */
 function getRideColor({ color }: RidePath, colors: MapColors): string {
   const isTooDark =
-    colord(colors.land).isDark() && colord(color).brightness() < MIN_BRIGHTNESS_ON_DARK;
-  return isTooDark ? colord(color).lighten(0.32).toHex() : color;
+    Color(colors.land).isDark() && Color(color).luminosity() < MIN_LUMINOSITY_ON_DARK;
+  return isTooDark ? Color(color).lightness(65).hex() : color;
 }
 
 function getRideStrokes(ride: RidePath, colors: MapColors): Stroke[] {

@@ -1,4 +1,4 @@
-import CalendarDays from "lucide-react-native/icons/calendar-days";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -22,7 +22,7 @@ export function HolidayNotice({ instant }: HolidayNoticeProps): ReactNode {
 
   return (
     <NoticeBanner
-      icon={CalendarDays}
+      icon={CalendarCheck}
       title={t("routes.holiday.title", { holiday: localize(getName(holiday)) })}
       message={t("routes.holiday.message")}
     />

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import FunnelX from "lucide-react-native/icons/funnel-x";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import Signpost from "lucide-react-native/icons/signpost";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,7 +34,7 @@ export function NoRoutesView({ hiddenCount }: NoRoutesViewProps): ReactNode {
   }
   return (
     <EmptyView
-      icon={FunnelX}
+      icon={EyeOff}
       title={t("routes.compare.noMatch")}
       message={t("routes.compare.hidden", { count: hiddenCount })}
     >

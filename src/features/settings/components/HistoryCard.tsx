@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import CircleMinus from "lucide-react-native/icons/circle-minus";
+import CircleSlash from "lucide-react-native/icons/circle-slash";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
@@ -22,7 +22,7 @@ import { getKoreaDate } from "@/lib/korea-time";
 
 const STATUS_APPEARANCE = {
   completed: { icon: CircleCheck, color: "successText" },
-  abandoned: { icon: CircleMinus, color: "textSecondary" },
+  abandoned: { icon: CircleSlash, color: "textSecondary" },
 } as const;
 
 interface HistoryCardProps {

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import Building from "lucide-react-native/icons/building";
+import Hotel from "lucide-react-native/icons/hotel";
 import Languages from "lucide-react-native/icons/languages";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,7 +24,7 @@ export function PreferencesSection(): ReactNode {
         style={styles.language}
       />
       <MenuItem
-        icon={Building}
+        icon={Hotel}
         title={t("settings.lodging.title")}
         value={lodging ? lodging.name || lodging.address : t("settings.lodging.notSet")}
         onPress={() => router.navigate("/lodging/edit")}

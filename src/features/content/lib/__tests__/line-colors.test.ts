@@ -1,11 +1,8 @@
-import { colord, extend } from "colord";
-import a11yPlugin from "colord/plugins/a11y";
+import Color from "color";
 import * as fc from "fast-check";
 
 import { getLineColors } from "@/features/content/lib/line-colors";
 import { TransportModeSchema } from "@/features/content/schema";
-
-extend([a11yPlugin]);
 
 it("keeps a pale subway color under dark text", () => {
   expect(getLineColors({ mode: "subway", color: "#00A5DE" })).toEqual({
@@ -24,7 +21,7 @@ it("keeps a dark color under white text", () => {
 it("keeps the hue of a pale color that it darkens", () => {
   const { background } = getLineColors({ mode: "airport_rail", color: "#0090D2" });
 
-  expect(Math.abs(colord(background).hue() - colord("#0090D2").hue())).toBeLessThanOrEqual(2);
+  expect(Math.abs(Color(background).hue() - Color("#0090D2").hue())).toBeLessThanOrEqual(2);
 });
 
 it("reaches a contrast of 4.5:1 for any color and mode", () => {
@@ -36,7 +33,7 @@ it("reaches a contrast of 4.5:1 for any color and mode", () => {
   fc.assert(
     fc.property(anyLine, (line) => {
       const { background, foreground } = getLineColors(line);
-      expect(colord(background).contrast(foreground)).toBeGreaterThanOrEqual(4.5);
+      expect(Color(background).contrast(Color(foreground))).toBeGreaterThanOrEqual(4.5);
     }),
     { seed: 1330, numRuns: 500 },
   );

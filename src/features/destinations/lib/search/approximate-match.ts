@@ -77,7 +77,7 @@ function matchMistypedPrefix({ covered }: SearchIndex, words: string[]): SearchR
 
 /**
  * Matches on part of the query: all its keywords ("near hanok village"), one that identifies a
- * destination ("Gwangjang food tour"), or a city ("Mullae, Seoul").
+ * destination ("Gwangjang food tour"), or a city ("Sanggye, Seoul").
  */
 function matchKeywords({ covered }: SearchIndex, words: string[]): SearchResult | undefined {
   const singleKeywordResults = listKeywords(words)

@@ -1,7 +1,6 @@
 import type { SearchableName } from "@/features/content/schema";
+import { appendToGroup } from "@/lib/group-by";
 import { splitSearchWords } from "@/lib/search-text";
-
-import { appendToGroup } from "./append-to-group";
 
 /** In keystroke jamo, the initial consonant of a syllable is the one before a vowel. */
 const INITIAL_CONSONANT_PATTERN = /[ㄱ-ㅎ](?=[ㅏ-ㅣ])/g;

@@ -1,4 +1,4 @@
-import { appendToGroup } from "./append-to-group";
+import { appendToGroup } from "@/lib/group-by";
 
 const ENDING_LENGTH = 2;
 const MAX_LENGTH_DIFFERENCE = 2;
