@@ -22,7 +22,7 @@ export const recovery: typeof english = {
   sources_other: "출처 {{count}}개",
   alternatives: {
     label_one: "다른 경로",
-    label_other: "다른 경로",
+    label_other: "다른 경로 {{count}}개",
     origin: "{{hub}} 출발",
     switch: "대체 경로로 바꾸기",
     noneRunning: {

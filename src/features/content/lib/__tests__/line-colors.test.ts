@@ -12,8 +12,8 @@ it("keeps a pale subway color under dark text", () => {
 });
 
 it("keeps a dark color under white text", () => {
-  expect(getLineColors({ mode: "subway", color: "#0052a4" })).toEqual({
-    background: "#0052a4",
+  expect(getLineColors({ mode: "subway", color: "#0052A4" })).toEqual({
+    background: "#0052A4",
     foreground: "#FFFFFF",
   });
 });
