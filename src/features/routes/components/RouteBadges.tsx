@@ -5,13 +5,14 @@ import CreditCard from "lucide-react-native/icons/credit-card";
 import Luggage from "lucide-react-native/icons/luggage";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { StatusBadge } from "@/components/StatusBadge";
 import type { Route } from "@/features/content/schema";
 import { listBadges, type RouteBadge } from "@/features/routes/lib/route-labels";
 
-const CELL_PADDING = 3;
+/** Fits the icon and the longest word at 100% text size. */
+const MIN_BADGE_WIDTH = 100;
 
 const BADGE_ICONS: Record<RouteBadge["kind"], LucideIcon> = {
   foreignCard: CreditCard,
@@ -24,24 +25,27 @@ interface RouteBadgesProps {
   route: Route;
 }
 
-/** The four badges in two columns. One that is wider than its column takes a whole row. */
+/** The four badges in two equal columns, or in one at a large text size. */
 export function RouteBadges({ route }: RouteBadgesProps): ReactNode {
   const { t } = useTranslation();
+  const minWidth = MIN_BADGE_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
 
   return (
     <View style={styles.grid}>
       {listBadges(route, t).map(({ kind, label, tone }) => (
-        <View key={kind} style={styles.cell}>
-          <StatusBadge icon={BADGE_ICONS[kind]} label={label} tone={tone} style={styles.badge} />
-        </View>
+        <StatusBadge
+          key={kind}
+          icon={BADGE_ICONS[kind]}
+          label={label}
+          tone={tone}
+          style={[styles.badge, { minWidth }]}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -CELL_PADDING },
-  // Just under half, so that rounding to pixels never wraps a pair that fits.
-  cell: { flexGrow: 1, minWidth: "49.9%", maxWidth: "100%", padding: CELL_PADDING },
-  badge: { gap: 5, paddingRight: 2 },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  badge: { flexBasis: "40%", flexGrow: 1, gap: 4, paddingLeft: 6, paddingRight: 2 },
 });
