@@ -174,3 +174,11 @@ describe("the step lookup", () => {
     expect(screen.getByRole("heading", { name: "We could not find that page" })).toBeOnTheScreen();
   });
 });
+
+describe("the back swipe", () => {
+  it("is limited to the screen's edge, so that a drag pans the map", async () => {
+    await renderMap();
+
+    expect(screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false })).not.toHaveLength(0);
+  });
+});
