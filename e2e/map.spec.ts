@@ -98,3 +98,12 @@ test("a pin label that holds HTML stays text", async ({ page }) => {
 
   await expect(getMapFrame(page).getByText(label, { exact: true })).toBeVisible();
 });
+
+test("a tile that is unloaded releases its canvas", async ({ page }) => {
+  await openScenario(page, "map-myeongdong");
+  const canvas = await getMapFrame(page).locator("canvas").first().elementHandle();
+
+  await page.getByRole("button", { name: "Zoom out" }).click();
+
+  await expect.poll(() => canvas?.getAttribute("width")).toBe("0");
+});

@@ -39,7 +39,7 @@ export function getPinLetter(pinIndex: number): string {
   return PIN_LETTERS[pinIndex] ?? String(pinIndex + 1);
 }
 
-/** Describes a symbol for the page, the thumbnail, the pin list and the legend. */
+/** Describes a symbol for the page, the pin list and the legend. */
 export function getSymbolStyle(symbol: MapSymbol, colors: MapColors): SymbolStyle {
   const outline = { borderColor: colors.casing, borderWidth: 1 };
   const facility = { ...outline, background: colors.facility, foreground: colors.onFacility };

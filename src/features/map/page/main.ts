@@ -15,7 +15,7 @@ import {
 import { createMarkerLayers } from "./marker-layers";
 import type { PageState } from "./page-state";
 import { createShapeLayers } from "./shape-layers";
-import { BridgedTileLayer, drawTile } from "./tile-layer";
+import { BridgedTileLayer, drawTile, releaseTileCanvas } from "./tile-layer";
 
 window.addEventListener("error", () => postEvent({ type: "failed" }));
 
@@ -81,6 +81,7 @@ function runCommand(command: PageCommand): void {
 }
 
 map.on("moveend", drawOverlay);
+tileLayer.on("tileunload", releaseTileCanvas);
 observeSize(map, () => fitView(map, state.fittedCoordinates));
 subscribeToCommands(runCommand);
 postEvent({ type: "ready" });

@@ -1,4 +1,4 @@
-import { GridLayer, type Coords } from "leaflet";
+import { GridLayer, type Coords, type TileEvent } from "leaflet";
 
 import type { MapColors } from "@/features/map/lib/map-colors";
 import { TILE_SIZE } from "@/features/map/lib/projection";
@@ -36,6 +36,12 @@ export function drawTile(address: TileAddress, tile: Tile | undefined, colors: M
   context.fillRect(0, 0, CANVAS_SIZE, CANVAS_SIZE);
   if (tile) paintLayers(context, address, tile, colors);
   element.replaceChildren(context.canvas);
+}
+
+/** iOS 16 caps the memory of all canvases, and counts a detached one until it is collected. */
+export function releaseTileCanvas({ tile }: TileEvent): void {
+  const canvas = tile.querySelector("canvas");
+  if (canvas) canvas.width = canvas.height = 0;
 }
 
 function createCanvasContext(): CanvasRenderingContext2D {
