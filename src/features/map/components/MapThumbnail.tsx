@@ -59,6 +59,8 @@ const useStyles = createStylesHook(({ space }) => ({
     width: THUMBNAIL_SIZE.width,
     minHeight: THUMBNAIL_SIZE.height,
     overflow: "hidden",
+    // Android would otherwise rasterize each tile path on the UI thread to hit-test a touch.
+    pointerEvents: "none",
   },
   label: { flex: 1, paddingVertical: space.xs },
 }));
