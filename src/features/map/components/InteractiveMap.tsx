@@ -40,7 +40,7 @@ export function InteractiveMap({ positionButton, ...options }: InteractiveMapPro
           <ZoomButtons onChangeZoom={changeZoom} onFitView={fitView} />
         ) : (
           <ActivityIndicator
-            aria-label={t("map.loading")}
+            accessibilityLabel={t("map.loading")}
             color={colors.textSecondary}
             style={StyleSheet.absoluteFill}
           />

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 // On Android the sheet's pan gesture would cancel the scrolling of React Native's own ScrollView.
 import { ScrollView } from "react-native-gesture-handler";
 
@@ -19,29 +20,24 @@ export function ModePicker({ modes, selectedMode, onSelect }: ModePickerProps): 
   const { t } = useTranslation();
 
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t("recovery.modePicker")}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
-      {modes.map((mode) => (
-        <FilterChip
-          key={mode}
-          icon={MODE_ICONS[mode]}
-          label={t(`recovery.modes.${mode}`)}
-          isSelected={mode === selectedMode}
-          onPress={() => onSelect(mode)}
-          testID={`mode-${mode}`}
-        />
-      ))}
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+      <View role="radiogroup" aria-label={t("recovery.modePicker")} style={styles.chips}>
+        {modes.map((mode) => (
+          <FilterChip
+            key={mode}
+            icon={MODE_ICONS[mode]}
+            label={t(`recovery.modes.${mode}`)}
+            isSelected={mode === selectedMode}
+            onPress={() => onSelect(mode)}
+            testID={`mode-${mode}`}
+          />
+        ))}
+      </View>
     </ScrollView>
   );
 }
 
 const useStyles = createStylesHook(({ space }) => ({
   scrollView: { marginHorizontal: -space.gutter },
-  chips: { gap: 6, paddingHorizontal: space.gutter },
+  chips: { flexDirection: "row", gap: 6, paddingHorizontal: space.gutter },
 }));
