@@ -18,8 +18,11 @@ const GENERIC_WORDS = new Set([
   `),
 ]);
 
+/** The number of a terminal, exit or building. */
+const NUMBER_PATTERN = /^\d+$/;
+
 export function isGenericWord(word: string): boolean {
-  return GENERIC_WORDS.has(word);
+  return GENERIC_WORDS.has(word) || NUMBER_PATTERN.test(word);
 }
 
 export function removeGenericWords(words: string[]): string[] {

@@ -116,7 +116,10 @@ describe("an uncovered place", () => {
 });
 
 describe("a query that names no place", () => {
-  it.each(["  ", "?!", "\\", "🏨", "hotel near"])("does not filter for %j", (query) => {
-    expect(runSearch(query).kind).toBe("unfiltered");
-  });
+  it.each(["  ", "?!", "\\", "🏨", "hotel near", "terminal 2"])(
+    "does not filter for %j",
+    (query) => {
+      expect(runSearch(query).kind).toBe("unfiltered");
+    },
+  );
 });
