@@ -50,7 +50,7 @@ describe("acceptance check 8: stuck with alternative, on every shipped route", (
 
   it.each(hours)("offers a route on each step at %i:00", (hour) => {
     const now = createKoreaInstant("2027-01-13", hour * 60);
-    const criteria = { ...buildTripOptions(), now, isCardRejected: false };
+    const criteria = { ...buildTripOptions(), now, isCardRejected: false, abandonedRouteIds: [] };
 
     const stepsWithoutAlternative = routeSteps
       .filter(({ route }) => route.alternativeRouteIds.length > 0)
@@ -115,6 +115,18 @@ describe("the KTX to Busan is sold out at Seoul Station", () => {
 
     const journey = findActiveJourney((await app.readSavedState()).journeys);
     expect(journey?.routeSnapshot.steps[0]?.hubId).toBe("seoul-station");
+  });
+
+  it("suggests an untried route when the alternative is sold out too", async () => {
+    const app = await openScenario("The train is sold out", "seoul-station-busan-ktx", "board");
+    await switchToFirstAlternative();
+
+    await pressButton("I am stuck");
+    await pressButton("The train is sold out");
+    await switchToFirstAlternative();
+
+    const { journeys } = await app.readSavedState();
+    expect(new Set(journeys.map(({ routeId }) => routeId)).size).toBe(3);
   });
 });
 

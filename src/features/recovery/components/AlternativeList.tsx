@@ -8,8 +8,10 @@ import { useContent } from "@/features/content/stores/content-store";
 import { findAlternativeRoutes } from "@/features/recovery/lib/alternative-routes";
 import type { Disruption } from "@/features/recovery/lib/failed-line";
 import { rankAlternatives } from "@/features/recovery/lib/rank-alternatives";
+import { listRecentlyAbandonedRouteIds } from "@/features/recovery/lib/recovery-context";
 import { TimetableNote } from "@/features/routes/components/TimetableNote";
 import { useTripOptions } from "@/features/routes/hooks/use-trip-options";
+import { useTravelerState } from "@/features/traveler/stores/traveler-store";
 import { formatKoreaTime } from "@/lib/korea-time";
 
 import { AlternativeCard } from "./AlternativeCard";
@@ -23,11 +25,16 @@ export function AlternativeList({ disruption, now }: AlternativeListProps): Reac
   const { t } = useTranslation();
   const content = useContent();
   const tripOptions = useTripOptions();
+  const journeys = useTravelerState((state) => state.journeys);
   const routes = findAlternativeRoutes(content, disruption);
   if (routes.length === 0) return null;
 
-  const criteria = { ...tripOptions, now, isCardRejected: disruption.type === "card_rejected" };
-  const alternatives = rankAlternatives(routes, content.bundle, criteria);
+  const alternatives = rankAlternatives(routes, content.bundle, {
+    ...tripOptions,
+    now,
+    isCardRejected: disruption.type === "card_rejected",
+    abandonedRouteIds: listRecentlyAbandonedRouteIds(journeys, now),
+  });
   const earliestStatus = alternatives[0]?.status;
 
   return (

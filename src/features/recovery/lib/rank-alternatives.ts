@@ -13,6 +13,8 @@ export interface Alternative {
 export interface AlternativeCriteria extends Pick<TripOptions, "isCardOnly" | "isStepFree"> {
   now: Date;
   isCardRejected: boolean;
+  /** Routes that the traveler has already switched away from. */
+  abandonedRouteIds: string[];
 }
 
 /**
@@ -39,8 +41,9 @@ function getWaitMs(status: ServiceStatus, now: Date): number {
 }
 
 function countConflicts(route: Route, criteria: AlternativeCriteria): number {
-  const { isCardRejected, isCardOnly, isStepFree } = criteria;
+  const { isCardRejected, isCardOnly, isStepFree, abandonedRouteIds } = criteria;
   const conflicts = [
+    abandonedRouteIds.includes(route.id),
     isCardRejected && route.foreignCard !== "yes",
     (isCardRejected || isCardOnly) && requiresCash(route),
     isStepFree && route.stepFreeAccess === "no",

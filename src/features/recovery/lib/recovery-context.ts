@@ -27,6 +27,16 @@ export function getRecoveryContext(
   return { line: findLastBoardedLine(activeJourney) ?? line, hubId };
 }
 
+export function listRecentlyAbandonedRouteIds(journeys: Journey[], now: Date): string[] {
+  return journeys
+    .filter(({ status, updatedAt }) => status === "abandoned" && isRecent(updatedAt, now))
+    .map(({ routeId }) => routeId);
+}
+
+function isRecent(timestamp: string, now: Date): boolean {
+  return now.getTime() - Date.parse(timestamp) <= RECENT_JOURNEY_MS;
+}
+
 function findLastBoardedLine(journey: ActiveJourney): TransitLine | undefined {
   const reachedSteps = journey.routeSnapshot.steps.slice(0, journey.currentStepIndex + 1);
   return reachedSteps.filter((step) => step.transitLeg).pop()?.line;
@@ -38,8 +48,7 @@ function findRecentLine(
   [latestJourney]: Journey[],
   now: Date,
 ): TransitLine | undefined {
-  if (!latestJourney?.completedAt) return undefined;
-  if (now.getTime() - Date.parse(latestJourney.completedAt) > RECENT_JOURNEY_MS) return undefined;
+  if (!latestJourney?.completedAt || !isRecent(latestJourney.completedAt, now)) return undefined;
   const route = content.routes.get(latestJourney.routeId);
   return route && getRideLines(resolveItinerary(content, route)).pop();
 }

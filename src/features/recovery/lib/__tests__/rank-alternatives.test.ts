@@ -18,7 +18,13 @@ function rankPair(
     buildRoute({ id: "slow", timeMaxMin: 120, ...slowOverrides }),
     buildRoute({ id: "fast", timeMaxMin: 70, ...fastOverrides }),
   ];
-  const criteria = { ...buildTripOptions(), now, isCardRejected: false, ...criteriaOverrides };
+  const criteria = {
+    ...buildTripOptions(),
+    now,
+    isCardRejected: false,
+    abandonedRouteIds: [],
+    ...criteriaOverrides,
+  };
   return rankAlternatives(routes, buildBundle(), criteria).map(({ route }) => route.id);
 }
 
