@@ -29,7 +29,7 @@ interface PageBridge {
   fitView: () => void;
 }
 
-/** Keeps the page in step with `options` once it is ready, and answers its requests for tiles. */
+/** Synchronizes the page with `options` once it is ready, and answers its requests for tiles. */
 export function usePageBridge(
   tileSet: TileSet | undefined,
   options: PageBridgeOptions,

@@ -20,7 +20,7 @@ export interface ResolvedAction {
 }
 
 /** A scenario narrowed to one mode, line and hub. */
-export interface RecoveryPlan {
+interface RecoveryPlan {
   /** The modes that the traveler can choose, the default first. Empty if no action names one. */
   modes: TransportMode[];
   mode?: TransportMode;

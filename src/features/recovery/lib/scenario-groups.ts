@@ -3,7 +3,7 @@ import type { StuckScenario } from "@/features/content/schema";
 
 import { matchesConstraint } from "./constraint";
 
-export interface ScenarioGroups {
+interface ScenarioGroups {
   likelyScenarios: StuckScenario[];
   otherScenarios: StuckScenario[];
 }

@@ -16,7 +16,7 @@ export interface UncoveredEntry {
   otherHubId?: string;
 }
 
-export interface SearchEntries {
+interface SearchEntries {
   covered: CoveredEntry[];
   uncovered: UncoveredEntry[];
 }

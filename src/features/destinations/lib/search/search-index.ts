@@ -13,7 +13,7 @@ export interface SearchIndex {
   vocabulary: Vocabulary;
 }
 
-export interface SearchIndexBuilder {
+interface SearchIndexBuilder {
   /** Returns whether entries remain after this batch. */
   indexNextBatch: () => boolean;
   /** Indexes the remaining entries, if any. */
