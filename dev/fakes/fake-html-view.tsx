@@ -7,7 +7,7 @@ interface FakeHtmlView {
   HtmlView: ComponentType<HtmlViewProps>;
   /** What the app has posted to the page, oldest first. */
   receivedMessages: string[];
-  /** Returns the props of the mounted view, through which a test plays the page. */
+  /** Returns the props of the mounted view, through which a test emits page events. */
   getProps: () => HtmlViewProps;
 }
 

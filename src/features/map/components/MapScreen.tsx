@@ -1,4 +1,3 @@
-import { Stack } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,9 +10,6 @@ import { useStep } from "@/features/map/hooks/use-step";
 import { buildScene } from "@/features/map/lib/scene";
 
 import { StepMap } from "./StepMap";
-
-/** From iOS 26 a swipe to the right anywhere goes back by default, including one that pans the map. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 interface MapScreenProps {
   stepId: string;
@@ -29,7 +25,6 @@ export function MapScreen({ stepId }: MapScreenProps): ReactNode {
 
   return (
     <Screen>
-      <Stack.Screen options={SCREEN_OPTIONS} />
       <NavigationHeader title={t("map.title")} />
       <OfflineBanner message={t("map.offline")} />
       <StepMap key={step.id} step={step} scene={scene} />
