@@ -40,6 +40,7 @@ test.describe("the Recovery sheet", () => {
   test("returns when the sheet that replaced it closes", async ({ page }) => {
     await page.getByRole("button", { name: HOTLINE_LABEL }).click();
     await expect(page.getByText("1330", { exact: true })).toBeInViewport();
+    await waitForStableFrame(page);
 
     await page.getByRole("button", { name: "Close", exact: true }).click();
 
