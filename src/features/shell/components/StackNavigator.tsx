@@ -6,6 +6,12 @@ import { useHideSplashScreen } from "@/features/shell/hooks/use-hide-splash-scre
 
 import { wrapInErrorBoundary } from "./wrap-in-error-boundary";
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe that starts anywhere goes back by default, even one that pans the map.
+  fullScreenGestureEnabled: false,
+};
+
 // Every screen is pushed and none is a native modal, so a sheet is never hidden behind one.
 export function StackNavigator(): ReactNode {
   const { color, isDark } = useTheme();
@@ -14,7 +20,7 @@ export function StackNavigator(): ReactNode {
 
   return (
     <ThemeProvider value={{ ...DefaultTheme, dark: isDark, colors }}>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={wrapInErrorBoundary} />
+      <Stack screenOptions={SCREEN_OPTIONS} screenLayout={wrapInErrorBoundary} />
     </ThemeProvider>
   );
 }
