@@ -2,7 +2,6 @@ import { setStringAsync } from "expo-clipboard";
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
-import { AccessibilityInfo } from "react-native";
 
 import { BUNDLE_TIMEOUT_MS, MAX_BUNDLE_BYTES } from "@/constants/bundle-limits";
 import type { Services } from "@/services/services";
@@ -19,6 +18,7 @@ import { ignoreRejection } from "./ignore-rejection";
 import { dialer, linkOpener } from "./linking";
 import { locationProvider } from "./location-provider";
 import { networkMonitor } from "./network-monitor";
+import { screenReader } from "./screen-reader";
 import { speechPlayer } from "./speech-player";
 import { wakeLock } from "./wake-lock";
 
@@ -46,9 +46,7 @@ export function createDeviceServices(): Services {
     localeProvider: { getLanguageCode: () => getLocales()[0].languageCode },
     locationProvider,
     networkMonitor,
-    screenReader: {
-      moveFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, "focus"),
-    },
+    screenReader,
     speechPlayer,
     splashScreen: {
       preventAutoHide: () => ignoreRejection(preventAutoHideAsync()),
