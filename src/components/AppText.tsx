@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { Platform, Text, type TextProps } from "react-native";
+import { PixelRatio, Platform, Text, type TextProps } from "react-native";
 
 import type { ColorToken } from "@/constants/theme";
 import { TEXT_VARIANTS, type TextVariant } from "@/constants/typography";
@@ -18,11 +18,20 @@ export function AppText({
   children: text,
   variant = "body",
   color = "textPrimary",
+  allowFontScaling = true,
+  maxFontSizeMultiplier = TEXT_VARIANTS[variant].maxScale,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const theme = useTheme();
-  const { maxScale, ...variantStyle } = TEXT_VARIANTS[variant];
+  const { fontFamily, fontSize, lineHeight, letterSpacing } = TEXT_VARIANTS[variant];
+  const fixedScale = allowFontScaling ? getFixedScale(maxFontSizeMultiplier) : 1;
+  const variantStyle = {
+    fontFamily,
+    letterSpacing,
+    fontSize: fontSize * (fixedScale ?? 1),
+    lineHeight: lineHeight * (fixedScale ?? 1),
+  };
   // Android has no equivalent of `lineBreakStrategyIOS` and would break inside Korean words.
   const displayedText = Platform.OS === "android" ? insertWordJoiners(text) : text;
 
@@ -30,12 +39,22 @@ export function AppText({
     <Text
       accessibilityLabel={displayedText === text ? undefined : text}
       accessibilityLanguage={isMostlyKorean(text) ? "ko" : undefined}
+      allowFontScaling={fixedScale === null}
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[variantStyle, { color: theme.color[color], flexShrink: 1 }, style]}
       {...textProps}
     >
       {displayedText}
     </Text>
   );
+}
+
+/**
+ * Returns the scale to apply in place of the system's, or null. Android caps only the font size at
+ * `maxScale`, so the line height would keep growing and overflow a badge of fixed size.
+ */
+function getFixedScale(maxScale?: number | null): number | null {
+  if (Platform.OS !== "android" || !maxScale) return null;
+  return PixelRatio.getFontScale() > maxScale ? maxScale : null;
 }
