@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionBar } from "./ActionBar";
+import { useDoubleTapGuard } from "./use-double-tap-guard";
 import { createStylesHook } from "./use-theme";
 
 interface ScreenProps {
@@ -16,9 +17,11 @@ interface ScreenProps {
 export function Screen({ children, footer, sheet }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  // A double tap that opens this screen would otherwise press whatever appears under the finger.
+  const isRepeatedTap = useDoubleTapGuard();
 
   return (
-    <View style={styles.screen}>
+    <View onStartShouldSetResponderCapture={isRepeatedTap} testID="screen" style={styles.screen}>
       <View
         aria-hidden={Boolean(sheet)}
         style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}

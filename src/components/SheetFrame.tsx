@@ -1,30 +1,10 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from "@gorhom/bottom-sheet";
+import type { BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { createStylesHook } from "./use-theme";
 
 export const HANDLE_HEIGHT = 18;
-
-export function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.55}
-      accessibilityLabel={t("common.dismiss.sheet")}
-      accessibilityHint={t("common.dismiss.sheet")}
-    />
-  );
-}
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, useStyles().background]} />;

@@ -1,6 +1,5 @@
 import type { Journey } from "@/features/traveler/lib/traveler-state";
-
-export const DOUBLE_TAP_INTERVAL_MS = 300;
+import { isWithinDoubleTapInterval } from "@/lib/double-tap";
 
 /**
  * Returns whether a tap at `now` is the second half of the double tap that last changed `journey`.
@@ -8,7 +7,5 @@ export const DOUBLE_TAP_INTERVAL_MS = 300;
  * to the journey and not to one button.
  */
 export function isRepeatedTap(journey: Journey, now: Date): boolean {
-  const elapsedMs = now.getTime() - Date.parse(journey.updatedAt);
-  // A negative interval means that the clock was set back.
-  return elapsedMs >= 0 && elapsedMs <= DOUBLE_TAP_INTERVAL_MS;
+  return isWithinDoubleTapInterval(new Date(journey.updatedAt), now);
 }
