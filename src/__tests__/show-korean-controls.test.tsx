@@ -103,9 +103,12 @@ describe("an answer that staff tap in Korean", () => {
     expect(screen.getByText(question.en)).toBeOnTheScreen();
   });
 
-  it("is cleared when another phrase is selected", async () => {
+  it.each([
+    ["another phrase", "Please help me."],
+    ["the same phrase", question.en],
+  ])("is cleared when %s is selected", async (_description, phraseText) => {
     await pressButton("Other phrases");
-    await pressButton("Please help me.");
+    await pressButton(phraseText);
 
     expect(screen.queryByText("Sold out")).toBeNull();
   });

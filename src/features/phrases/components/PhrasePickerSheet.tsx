@@ -19,11 +19,13 @@ import { SituationSection } from "./SituationSection";
 
 interface PhrasePickerSheetProps {
   initialSituation?: PhraseSituation;
+  onSelect: (phrase: Phrase) => void;
   onClose: () => void;
 }
 
 export function PhrasePickerSheet({
   initialSituation,
+  onSelect,
   onClose,
 }: PhrasePickerSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -31,11 +33,6 @@ export function PhrasePickerSheet({
   const lodging = useTravelerState((state) => state.lodging);
   const currentStepPhrase = journey && getCurrentStep(journey).phrase;
   const otherStepPhrases = journey ? getOtherStepPhrases(journey) : [];
-
-  function selectPhrase(phrase: Phrase): void {
-    router.setParams({ phraseId: phrase.id });
-    onClose();
-  }
 
   function openLodging(): void {
     router.navigate(lodging ? "/lodging" : "/lodging/edit");
@@ -46,12 +43,12 @@ export function PhrasePickerSheet({
     <Sheet title={t("phrases.otherPhrases")} onClose={onClose}>
       {currentStepPhrase && (
         <Section label={t("phrases.currentStep")}>
-          <PhraseMenu phrases={[currentStepPhrase]} onSelect={selectPhrase} />
+          <PhraseMenu phrases={[currentStepPhrase]} onSelect={onSelect} />
         </Section>
       )}
       {otherStepPhrases.length > 0 && (
         <Section label={t("phrases.otherSteps")}>
-          <PhraseMenu phrases={otherStepPhrases} onSelect={selectPhrase} />
+          <PhraseMenu phrases={otherStepPhrases} onSelect={onSelect} />
         </Section>
       )}
       <Section label={t("lodging.title")}>
@@ -64,7 +61,7 @@ export function PhrasePickerSheet({
           />
         </MenuSection>
       </Section>
-      <SituationSection initialSituation={initialSituation} onSelect={selectPhrase} />
+      <SituationSection initialSituation={initialSituation} onSelect={onSelect} />
     </Sheet>
   );
 }
