@@ -46,12 +46,12 @@ export function PhrasesScreen(): ReactNode {
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
           style={styles.chipScrollView}
-          contentContainerStyle={styles.chips}
         >
           <SituationChips
             chipKeys={["all", ...groups.map(({ key }) => key)]}
             selectedKey={selectedKey}
             onSelect={setSelectedKey}
+            style={styles.chips}
           />
         </ScrollView>
       )}
@@ -73,5 +73,6 @@ const useStyles = createStylesHook(({ space }) => ({
     marginTop: space.xxs,
     marginBottom: -space.xs,
   },
-  chips: { paddingHorizontal: space.gutter },
+  // In a row that is as wide as its content, a rounding error in Yoga can wrap the last chip.
+  chips: { flexWrap: "nowrap", paddingHorizontal: space.gutter },
 }));
