@@ -36,42 +36,44 @@ export function NetworkIllustration(): ReactNode {
   return (
     <View aria-hidden style={styles.frame}>
       <View style={styles.drawing}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-          {BRANCHES.map(({ labelKey, stroke, y, path }) => (
-            <Fragment key={labelKey}>
-              <Path d={path} stroke={stroke} strokeWidth={7} fill="none" />
-              <Circle cx={192} cy={y} r={2} fill={color.onPrimary} />
-              <Circle
-                cx={232}
-                cy={y}
-                r={7}
-                fill={color.background}
-                stroke={color.textPrimary}
-                strokeWidth={3.5}
-              />
-              <SvgText
-                x={248}
-                y={y + 4.5}
-                fontFamily={FONT_FAMILY.bold}
-                fontSize={13}
-                fill={color.textPrimary}
-              >
-                {t(`home.illustration.${labelKey}`)}
-              </SvgText>
-            </Fragment>
-          ))}
-          <Rect x={22} y={56} width={56} height={56} rx={16} fill={color.inverseSurface} />
-          <SvgText
-            x={50}
-            y={131}
-            textAnchor="middle"
-            fontFamily={FONT_FAMILY.bold}
-            fontSize={13}
-            fill={color.textSecondary}
-          >
-            {t("home.illustration.airport")}
-          </SvgText>
-        </Svg>
+        <View style={styles.canvas}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+            {BRANCHES.map(({ labelKey, stroke, y, path }) => (
+              <Fragment key={labelKey}>
+                <Path d={path} stroke={stroke} strokeWidth={7} fill="none" />
+                <Circle cx={192} cy={y} r={2} fill={color.onPrimary} />
+                <Circle
+                  cx={232}
+                  cy={y}
+                  r={7}
+                  fill={color.background}
+                  stroke={color.textPrimary}
+                  strokeWidth={3.5}
+                />
+                <SvgText
+                  x={248}
+                  y={y + 4.5}
+                  fontFamily={FONT_FAMILY.bold}
+                  fontSize={13}
+                  fill={color.textPrimary}
+                >
+                  {t(`home.illustration.${labelKey}`)}
+                </SvgText>
+              </Fragment>
+            ))}
+            <Rect x={22} y={56} width={56} height={56} rx={16} fill={color.inverseSurface} />
+            <SvgText
+              x={50}
+              y={131}
+              textAnchor="middle"
+              fontFamily={FONT_FAMILY.bold}
+              fontSize={13}
+              fill={color.textSecondary}
+            >
+              {t("home.illustration.airport")}
+            </SvgText>
+          </Svg>
+        </View>
         <View style={styles.airportIcon}>
           <AppIcon icon={PlaneLanding} size={30} color="onInverseSurface" />
         </View>
@@ -82,7 +84,9 @@ export function NetworkIllustration(): ReactNode {
 
 const useStyles = createStylesHook(({ color, radius }) => ({
   frame: { alignItems: "center", borderRadius: radius.card, backgroundColor: color.surface },
-  drawing: { width: "100%", maxWidth: 400, aspectRatio: WIDTH / HEIGHT },
+  drawing: { width: "100%", maxWidth: 400 },
+  // A separate view, because Yoga applies `aspectRatio` to the width before `maxWidth` limits it.
+  canvas: { width: "100%", aspectRatio: WIDTH / HEIGHT },
   // Centers the icon on the airport square, whose center is at x = 50.
   airportIcon: {
     position: "absolute",
