@@ -7,7 +7,7 @@ import { createMemoryFileStorage } from "@dev/fakes/memory-file-storage";
 
 import { UPDATES_CONFIG } from "./support/content-update";
 import { createDeferred } from "./support/deferred";
-import { pressButton } from "./support/interactions";
+import { pressButton, pressControl } from "./support/interactions";
 import { renderApp } from "./support/render-app";
 
 const savedState = { journeys: [buildActiveJourney({ stepIndex: 2 })] };
@@ -164,5 +164,20 @@ describe("error screens", () => {
     await pressButton("Home");
 
     expect(screen.getByRole("button", { name: "Continue journey" })).toBeOnTheScreen();
+  });
+
+  it("returns Home from a tab that throws", async () => {
+    const appConfig = {
+      contentBundleUrl: null,
+      get appVersion(): string {
+        throw new Error("device error");
+      },
+    };
+    const app = await renderApp({ services: { appConfig } });
+    await pressControl("tab", "Settings");
+
+    await pressButton("Home");
+
+    expect(app.getPathname()).toBe("/");
   });
 });

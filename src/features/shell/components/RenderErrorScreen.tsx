@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import type { FallbackProps } from "react-error-boundary";
@@ -12,7 +13,9 @@ export function RenderErrorScreen({ resetErrorBoundary }: FallbackProps): ReactN
   const { t } = useTranslation();
 
   function returnHome(): void {
-    navigateHome();
+    // `navigateHome` dispatches a stack action, which the tab navigator ignores.
+    if (router.canDismiss()) navigateHome();
+    else router.navigate("/");
     // A tab stays mounted, so its boundary has to be reset.
     resetErrorBoundary();
   }
