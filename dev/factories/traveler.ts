@@ -18,7 +18,7 @@ import { buildBundle } from "./content";
 const HOUR_MS = 60 * 60 * 1000;
 const INITIAL_STATE = createInitialState("en", "00000000-0000-4000-8000-000000000000");
 
-export interface JourneyOptions {
+interface JourneyOptions {
   id?: string;
   bundle?: ContentBundle;
   routeId?: string;

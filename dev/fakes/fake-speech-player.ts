@@ -1,6 +1,6 @@
 import type { SpeechPlayer } from "@/services/services";
 
-export interface FakeSpeechPlayer extends SpeechPlayer {
+interface FakeSpeechPlayer extends SpeechPlayer {
   /** Returns the text that is being spoken, or null. */
   getUtterance: () => string | null;
 }

@@ -3,7 +3,7 @@ import type { TravelerState } from "@/features/traveler/lib/traveler-state";
 import type { Services } from "@/services/services";
 
 /** Taps the element that has `testId`, or types `text` into it. */
-export interface ScenarioAction {
+interface ScenarioAction {
   testId: string;
   text?: string;
 }

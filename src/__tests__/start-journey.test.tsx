@@ -102,7 +102,7 @@ describe("the route of the active journey", () => {
 });
 
 describe("starting a route that is not running", () => {
-  it("says so first", async () => {
+  it("asks for confirmation before it saves a journey", async () => {
     const app = await renderBusDetail({ now: AFTER_LAST_DEPARTURE });
 
     await pressButton("Start journey");

@@ -55,7 +55,7 @@ describe("Step Card", () => {
     expect(screen.getByText("₩17,000")).toBeOnTheScreen();
   });
 
-  it("words a fare range for screen readers", async () => {
+  it("formats a fare range for screen readers", async () => {
     await renderFirstStep({ payMethod: "cash", fareMinKrw: 4750, fareMaxKrw: 4950 });
 
     expect(screen.getByLabelText("from 4,750 to 4,950 won")).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { AppPressable } from "./AppPressable";
 import { AppText } from "./AppText";
 import { createStylesHook } from "./use-theme";
 
-export interface SegmentOption<Value extends string> {
+interface SegmentOption<Value extends string> {
   value: Value;
   label: string;
   accessibilityLabel?: string;

@@ -19,7 +19,6 @@ interface SwitchMenuItemProps {
   icon?: LucideIcon;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  testID?: string;
 }
 
 /** A menu row that is one switch. A native Switch in it would be a second, undersized control. */
@@ -29,7 +28,6 @@ export function SwitchMenuItem({
   icon,
   isOn,
   onChange,
-  testID,
 }: SwitchMenuItemProps): ReactNode {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
@@ -45,7 +43,6 @@ export function SwitchMenuItem({
       aria-label={title}
       accessibilityHint={subtitle}
       onPress={() => onChange(!isOn)}
-      testID={testID}
       style={styles.row}
     >
       <MenuItem title={title} subtitle={subtitle} icon={icon} style={styles.label} />

@@ -31,7 +31,7 @@ const lightColors = {
   onInverseSurface: "#FFFFFF",
 };
 
-export type ThemeColors = typeof lightColors;
+type ThemeColors = typeof lightColors;
 export type ColorToken = keyof ThemeColors;
 
 const darkColors: ThemeColors = {

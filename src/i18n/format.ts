@@ -26,7 +26,7 @@ export function formatTimeRange(timeRange: NumberRange, t: TFunction): string {
   return t("common.minutes", { range: formatRange(timeRange) });
 }
 
-/** Words a range for screen readers, which skip the dash and misread the won sign. */
+/** Formats `range` for screen readers, which skip the dash and misread the won sign. */
 export function formatSpokenRange(
   range: NumberRange,
   unit: "krw" | "minutes",

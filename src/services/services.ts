@@ -18,7 +18,7 @@ export interface BundleClient {
   downloadBundle: (url: string) => Promise<string>;
 }
 
-export interface Clipboard {
+interface Clipboard {
   copyText: (text: string) => Promise<void>;
 }
 
@@ -26,7 +26,7 @@ export interface Clock {
   getNow: () => Date;
 }
 
-export interface CryptoProvider {
+interface CryptoProvider {
   createUuid: () => string;
   /** Resolves to the lowercase hex digest of the UTF-8 encoding of `text`. */
   computeSha256: (text: string) => Promise<string>;
@@ -51,7 +51,7 @@ export interface LinkOpener {
   openLink: (url: string) => Promise<boolean>;
 }
 
-export interface LocaleProvider {
+interface LocaleProvider {
   /** Returns the ISO 639 code of the device's first preferred language. */
   getLanguageCode: () => string | null;
 }
@@ -72,7 +72,7 @@ export interface SpeechPlayer {
   stopSpeech: () => void;
 }
 
-export interface SplashScreenController {
+interface SplashScreenController {
   preventAutoHide: () => void;
   hide: () => void;
 }

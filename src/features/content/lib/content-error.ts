@@ -1,4 +1,4 @@
-export type ContentErrorCode =
+type ContentErrorCode =
   | "oversized"
   | "invalid_json"
   | "invalid_schema"

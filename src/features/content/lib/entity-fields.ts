@@ -10,10 +10,6 @@ export function getHubShortName(hub: Hub): LocalizedText {
   return hub.shortName ?? getName(hub);
 }
 
-export function getRouteFare(route: Route): NumberRange {
-  return { min: route.fareMinKrw, max: route.fareMaxKrw };
-}
-
 export function getRouteTime(route: Route): NumberRange {
   return { min: route.timeMinMin, max: route.timeMaxMin };
 }

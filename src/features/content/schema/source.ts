@@ -18,5 +18,4 @@ export const SourceSchema = v.object({
   mode: v.optional(TransportModeSchema),
 });
 
-export type SourceType = v.InferOutput<typeof SourceTypeSchema>;
 export type Source = v.InferOutput<typeof SourceSchema>;

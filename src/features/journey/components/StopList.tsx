@@ -15,8 +15,9 @@ import { useLocalize } from "@/i18n/use-localize";
 import { StopItem, type StopPosition } from "./StopItem";
 import { StopTrack } from "./StopTrack";
 
-/** A longer list starts with only its first stop and its last two. */
+/** A longer list starts collapsed: its first stop, then its last TRAILING_STOP_COUNT stops. */
 const MAX_UNCOLLAPSED_STOP_COUNT = 5;
+const TRAILING_STOP_COUNT = 2;
 
 interface StopListProps {
   step: ItineraryStep;
@@ -63,13 +64,13 @@ export function StopList({ step }: StopListProps): ReactNode {
             <AppText color="textSecondary">
               {isExpanded
                 ? t("journey.stops.collapse")
-                : t("journey.stops.expand", { count: stops.length - 3 })}
+                : t("journey.stops.expand", { count: laterItems.length - TRAILING_STOP_COUNT })}
             </AppText>
             <AppIcon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="textSecondary" />
           </AppPressable>
         </View>
       )}
-      {isCollapsible && !isExpanded ? laterItems.slice(-2) : laterItems}
+      {isCollapsible && !isExpanded ? laterItems.slice(-TRAILING_STOP_COUNT) : laterItems}
       {transitLeg.hasUnlistedStops && (
         <AppText variant="caption" color="textSecondary" style={styles.caption}>
           {t("journey.stops.unlisted")}

@@ -19,7 +19,7 @@ export interface AppModel {
   restorableRoutes: RouteTable[];
 }
 
-export type AppCommand = AsyncCommand<AppModel, AppDriver>;
+type AppCommand = AsyncCommand<AppModel, AppDriver>;
 
 /** Makes `journeys` the model's saved state, and asserts that the app agrees with it. */
 function expectJourneys(model: AppModel, app: AppDriver, journeys: JourneyModel) {

@@ -9,7 +9,7 @@ const FORMAT_VERSIONS = Array.from({ length: STATE_FORMAT_VERSION }, (_, index) 
 
 // Each fixture is the exact file that the store wrote in that version. Never edit or regenerate
 // one: a failure here means that installed apps would lose their saved state.
-it.each(FORMAT_VERSIONS)("opens a version %i state file whole", async (formatVersion) => {
+it.each(FORMAT_VERSIONS)("loads every field of a version %i state file", async (formatVersion) => {
   const fixturePath = path.join(__dirname, "fixtures", `version-${formatVersion}.state`);
   const savedText = readFileSync(fixturePath, "utf8");
   const services = createFakeServices({});

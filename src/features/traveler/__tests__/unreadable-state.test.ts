@@ -27,7 +27,7 @@ it.each([
     JSON.stringify({ state: { ...VALID_STATE, journeys: 3 }, version: STATE_FORMAT_VERSION }),
   ],
   ["has a newer format version", NEWER_FILE_TEXT],
-])("sets aside a file that %s", async (_description, savedText) => {
+])("renames a file that %s", async (_description, savedText) => {
   const services = createServices(savedText);
 
   await loadTravelerStore(services);
@@ -35,7 +35,7 @@ it.each([
   expect(getPreservedTexts(services)).toEqual([savedText]);
 });
 
-it("sets aside a file whose read fails with an I/O error", async () => {
+it("renames a file whose read fails with an I/O error", async () => {
   const services = createServices("saved text");
   jest.spyOn(services.fileStorage, "readText").mockRejectedValue(new Error("I/O error"));
 
@@ -44,7 +44,7 @@ it("sets aside a file whose read fails with an I/O error", async () => {
   expect(getPreservedTexts(services)).toEqual(["saved text"]);
 });
 
-it("keeps an earlier unreadable file when it sets aside another", async () => {
+it("keeps an earlier unreadable file when it renames another", async () => {
   const services = createServices("first");
   await loadTravelerStore(services);
   services.fileStorage.writeText(STATE_FILE_NAME, "second");
@@ -67,7 +67,7 @@ it("writes nothing for as long as the file cannot be moved", async () => {
 });
 
 it.each(FAULT_POINTS)(
-  "sets the file aside once, by the next change, after a fault at point $pointIndex",
+  "renames the file once, by the next change, after a fault at point $pointIndex",
   async ({ pointIndex }) => {
     const services = createServices(NEWER_FILE_TEXT);
     services.fileStorage.injectFault(pointIndex);
@@ -79,7 +79,7 @@ it.each(FAULT_POINTS)(
   },
 );
 
-it("saves normally after it has set a file aside", async () => {
+it("saves normally after it has renamed an unreadable file", async () => {
   const services = createServices(NEWER_FILE_TEXT);
   (await loadTravelerStore(services)).setState({ originHubId: "hub" });
 
