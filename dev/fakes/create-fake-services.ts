@@ -6,6 +6,7 @@ import { createFakeAssetReader } from "./fake-asset-reader";
 import { createFakeClock, type FakeClock } from "./fake-clock";
 import { createFakeLocationProvider } from "./fake-location-provider";
 import { createFakeNetworkMonitor } from "./fake-network-monitor";
+import { createFakeTextSize } from "./fake-text-size";
 import { createMemoryFileStorage, type MemoryFileStorage } from "./memory-file-storage";
 import { createMemoryUsageSink, type MemoryUsageSink } from "./memory-usage-sink";
 
@@ -50,6 +51,7 @@ export function createFakeServices(bundle: object): FakeServices {
       stopSpeech: doNothing,
     },
     splashScreen: { preventAutoHide: doNothing, hide: doNothing },
+    textSize: createFakeTextSize(1),
     usageSink: createMemoryUsageSink(),
     wakeLock: { acquire: () => doNothing },
   };

@@ -1,9 +1,10 @@
 import { Children, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
+import { useTextScaledWidth } from "./use-text-scaled-width";
 import { createStylesHook } from "./use-theme";
 
-/** Fits a long word at 100% text size. It scales with the text, so the grid wraps before words do. */
+/** Fits a long word at 100% text size. */
 const MIN_CELL_WIDTH = 110;
 
 interface CardGridProps {
@@ -14,7 +15,7 @@ interface CardGridProps {
 /** Two columns of cards, or one at a large text size. */
 export function CardGrid({ children }: CardGridProps): ReactNode {
   const styles = useStyles();
-  const minWidth = MIN_CELL_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const minWidth = useTextScaledWidth(MIN_CELL_WIDTH);
 
   return (
     <View style={styles.grid}>

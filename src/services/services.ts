@@ -77,6 +77,13 @@ interface SplashScreenController {
   hide: () => void;
 }
 
+/** The system's text size setting. */
+export interface TextSize {
+  getFontScale: () => number;
+  /** Returns a function that unsubscribes. */
+  subscribe: (onChange: () => void) => () => void;
+}
+
 export interface WakeLock {
   /** Keeps the screen on until the returned function is called. */
   acquire: () => () => void;
@@ -102,6 +109,7 @@ export interface Services {
   screenReader: ScreenReader;
   speechPlayer: SpeechPlayer;
   splashScreen: SplashScreenController;
+  textSize: TextSize;
   usageSink: UsageSink;
   wakeLock: WakeLock;
 }

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
-import { OperatorContactSchema, TransportModeSchema } from "@/features/content/schema";
+import { TransportModeSchema } from "@/features/content/schema/primitives";
+import { OperatorContactSchema } from "@/features/content/schema/stuck-scenario";
 
 import { DateSchema, IdsSchema, RangeSchema, RequiredIdsSchema, TextSchema } from "./fields";
 

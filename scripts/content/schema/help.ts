@@ -1,12 +1,10 @@
 import * as v from "valibot";
 
-import {
-  GuideSchema,
-  PhraseSchema,
-  StepTypeSchema,
-  StuckScenarioSchema,
-  TransportModeSchema,
-} from "@/features/content/schema";
+import { GuideSchema } from "@/features/content/schema/guide";
+import { PhraseSchema } from "@/features/content/schema/phrase";
+import { TransportModeSchema } from "@/features/content/schema/primitives";
+import { StepTypeSchema } from "@/features/content/schema/step";
+import { StuckScenarioSchema } from "@/features/content/schema/stuck-scenario";
 
 import { IdsSchema, RangeSchema, RequiredIdsSchema, TextSchema } from "./fields";
 

@@ -1,6 +1,8 @@
 import * as v from "valibot";
 
-import { StepTypeSchema, TransitLineSchema, TransportModeSchema } from "@/features/content/schema";
+import { TransitLineSchema } from "@/features/content/schema/network";
+import { TransportModeSchema } from "@/features/content/schema/primitives";
+import { StepTypeSchema } from "@/features/content/schema/step";
 
 import {
   AmountSchema,

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { StationSchema } from "@/features/content/schema";
+import { StationSchema } from "@/features/content/schema/network";
 
 import { AmountSchema, IdsSchema, PositionSchema, TextSchema } from "./fields";
 

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
-import { RouteSchema, StepSchema, StepTypeSchema } from "@/features/content/schema";
+import { RouteSchema } from "@/features/content/schema/route";
+import { StepSchema, StepTypeSchema } from "@/features/content/schema/step";
 
 import { IdsSchema, RangeSchema, RequiredIdsSchema, TextSchema } from "./fields";
 

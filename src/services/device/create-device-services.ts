@@ -20,6 +20,7 @@ import { locationProvider } from "./location-provider";
 import { networkMonitor } from "./network-monitor";
 import { screenReader } from "./screen-reader";
 import { speechPlayer } from "./speech-player";
+import { textSize } from "./text-size";
 import { wakeLock } from "./wake-lock";
 
 export function createDeviceServices(): Services {
@@ -52,6 +53,7 @@ export function createDeviceServices(): Services {
       preventAutoHide: () => ignoreRejection(preventAutoHideAsync()),
       hide: () => ignoreRejection(hideAsync()),
     },
+    textSize,
     usageSink: createHttpUsageSink(readConfiguredUrl("usageEndpointUrl")),
     wakeLock,
   };

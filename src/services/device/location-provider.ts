@@ -11,8 +11,12 @@ export const locationProvider: LocationProvider = {
   requestLocationPermission: async () => (await requestForegroundPermissionsAsync()).granted,
   isLocationEnabled: hasServicesEnabledAsync,
   async getCurrentPosition() {
-    // The default accuracy is 100 m, which cannot tell one station exit from the next.
-    const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.High });
+    const { coords } = await getCurrentPositionAsync({
+      // The default accuracy is 100 m, which cannot tell one station exit from the next.
+      accuracy: Accuracy.High,
+      // Declining that Android dialog would fail the request even when GPS works.
+      mayShowUserSettingsDialog: false,
+    });
     return { lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy };
   },
 };

@@ -1,16 +1,11 @@
 import * as v from "valibot";
 
-import {
-  DestinationSchema,
-  PhraseSchema,
-  RouteSchema,
-  StationSchema,
-  StepSchema,
-  TransitLineSchema,
-  type Route,
-  type Step,
-  type TransitLine,
-} from "@/features/content/schema";
+import type { Route, Step, TransitLine } from "@/features/content/schema";
+import { DestinationSchema } from "@/features/content/schema/destination";
+import { StationSchema, TransitLineSchema } from "@/features/content/schema/network";
+import { PhraseSchema } from "@/features/content/schema/phrase";
+import { RouteSchema } from "@/features/content/schema/route";
+import { StepSchema } from "@/features/content/schema/step";
 
 import { getEntities, getEntity, type ContentIndex } from "./content-index";
 

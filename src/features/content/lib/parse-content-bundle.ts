@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { ContentBundleSchema } from "@/features/content/schema";
+import { ContentBundleSchema } from "@/features/content/schema/bundle";
 
 import { ContentError } from "./content-error";
 import { createContentIndex, type ContentIndex } from "./content-index";

@@ -1,4 +1,5 @@
-import { PHRASE_SITUATIONS, type Phrase } from "@/features/content/schema";
+import type { Phrase } from "@/features/content/schema";
+import { PHRASE_SITUATIONS } from "@/features/content/schema/phrase";
 import { getCurrentStep } from "@/features/traveler/lib/journey-selectors";
 import type { ActiveJourney } from "@/features/traveler/lib/traveler-state";
 import { groupBy } from "@/lib/group-by";

@@ -5,9 +5,10 @@ import CreditCard from "lucide-react-native/icons/credit-card";
 import Luggage from "lucide-react-native/icons/luggage";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { StatusBadge } from "@/components/StatusBadge";
+import { useTextScaledWidth } from "@/components/use-text-scaled-width";
 import type { Route } from "@/features/content/schema";
 import { listBadges, type RouteBadge } from "@/features/routes/lib/route-labels";
 
@@ -28,7 +29,7 @@ interface RouteBadgesProps {
 /** The four badges in two equal columns, or in one at a large text size. */
 export function RouteBadges({ route }: RouteBadgesProps): ReactNode {
   const { t } = useTranslation();
-  const minWidth = MIN_BADGE_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const minWidth = useTextScaledWidth(MIN_BADGE_WIDTH);
 
   return (
     <View style={styles.grid}>

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { ItinerarySchema } from "@/features/content/lib/itinerary";
-import { LocalizedTextSchema } from "@/features/content/schema";
+import { LocalizedTextSchema } from "@/features/content/schema/primitives";
 import { LANGUAGES, type Language } from "@/lib/localized-text";
 
 /** Increment it, with a migration and a new fixture, for any change that an old file would fail. */

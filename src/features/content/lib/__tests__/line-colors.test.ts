@@ -2,7 +2,7 @@ import Color from "color";
 import * as fc from "fast-check";
 
 import { getLineColors } from "@/features/content/lib/line-colors";
-import { TransportModeSchema } from "@/features/content/schema";
+import { TransportModeSchema } from "@/features/content/schema/primitives";
 
 it("keeps a pale subway color under dark text", () => {
   expect(getLineColors({ mode: "subway", color: "#00A5DE" })).toEqual({

@@ -1,0 +1,5 @@
+import type { TextSize } from "@/services/services";
+
+export function createFakeTextSize(fontScale: number): TextSize {
+  return { getFontScale: () => fontScale, subscribe: () => () => undefined };
+}
