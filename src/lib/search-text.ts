@@ -4,7 +4,8 @@ import { containsHangul } from "./hangul";
 
 /** Diacritics, apostrophes, and the dots that a 10-key Korean keyboard shows before a vowel. */
 const IGNORED_PATTERN = /[\u0300-\u036f\u3099\u309a]|['’\u119e\u11a2]/g;
-const SEPARATOR_PATTERN = /[^\p{L}\p{N}]/gu;
+/** Anything but digits, alphabets, kana and ideographs. `\p{L}` would add 6 kB of bytecode. */
+const SEPARATOR_PATTERN = /[^0-9a-z\u00df-\u1fffぁ-ヺー一-鿿]/gu;
 const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import MessageSquareText from "lucide-react-native/icons/message-square-text";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -53,7 +53,7 @@ export function ShowKoreanScreen(request: PhraseRequest): ReactNode {
       action={
         <Button
           variant="inverse"
-          icon={MessageSquareText}
+          icon={MessageCircle}
           label={t("phrases.otherPhrases")}
           onPress={() => setIsPickerOpen(true)}
           testID="other-phrases"

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import CircleSlash from "lucide-react-native/icons/circle-slash";
 import Clock from "lucide-react-native/icons/clock";
-import Hourglass from "lucide-react-native/icons/hourglass";
+import Moon from "lucide-react-native/icons/moon";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,8 +20,8 @@ const STATUS_APPEARANCES: Record<ServiceStatus["kind"], { icon: LucideIcon; colo
   all_day: { icon: Clock, color: "successText" },
   running: { icon: Clock, color: "successText" },
   next_departure: { icon: Clock, color: "textPrimary" },
-  ending_soon: { icon: Hourglass, color: "warningText" },
-  last_departure: { icon: Hourglass, color: "warningText" },
+  ending_soon: { icon: Moon, color: "warningText" },
+  last_departure: { icon: Moon, color: "warningText" },
   not_running: { icon: CircleSlash, color: "primaryText" },
 };
 

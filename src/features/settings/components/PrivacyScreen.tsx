@@ -1,5 +1,5 @@
 import ChartNoAxesColumn from "lucide-react-native/icons/chart-no-axes-column";
-import Cloud from "lucide-react-native/icons/cloud";
+import Database from "lucide-react-native/icons/database";
 import Globe from "lucide-react-native/icons/globe";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -16,7 +16,7 @@ import { createStylesHook } from "@/components/use-theme";
 
 const TOPICS = [
   { key: "storage", icon: Smartphone },
-  { key: "backups", icon: Cloud },
+  { key: "backups", icon: Database },
   { key: "location", icon: LocateFixed },
   { key: "usage", icon: ChartNoAxesColumn },
   { key: "network", icon: Globe },
