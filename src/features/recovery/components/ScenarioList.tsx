@@ -5,7 +5,7 @@ import Fence from "lucide-react-native/icons/fence";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import Moon from "lucide-react-native/icons/moon";
 import PackageSearch from "lucide-react-native/icons/package-search";
-import Plane from "lucide-react-native/icons/plane";
+import PlaneLanding from "lucide-react-native/icons/plane-landing";
 import Signpost from "lucide-react-native/icons/signpost";
 import TicketX from "lucide-react-native/icons/ticket-x";
 import Undo2 from "lucide-react-native/icons/undo-2";
@@ -28,7 +28,7 @@ const SCENARIO_ICONS: Record<StuckScenario["type"], LucideIcon> = {
   gate_closed: Fence,
   missed_stop: Undo2,
   left_item: PackageSearch,
-  wrong_terminal: Plane,
+  wrong_terminal: PlaneLanding,
   taxi_overcharge: CarTaxiFront,
 };
 
