@@ -4,14 +4,14 @@ import path from "node:path";
 const PLATFORMS = ["ios", "android"];
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev\/|node_modules\/react-native-web\/)/;
 
-/** Prints the bytecode size, and fails if the source map lists a development-only module. */
+/** Prints the bundle size, and fails if the source map lists a development-only module. */
 function checkPlatformExport(platform: string): void {
   const bundleDirectory = path.join("dist/_expo/static/js", platform);
-  const bytecodeName = readdirSync(bundleDirectory).find((name) => name.endsWith(".hbc"));
-  if (!bytecodeName) throw new Error(`${bundleDirectory} contains no .hbc file`);
+  const bundleName = readdirSync(bundleDirectory).find((name) => !name.endsWith(".map"));
+  if (!bundleName) throw new Error(`${bundleDirectory} contains no bundle`);
 
-  const bytecodePath = path.join(bundleDirectory, bytecodeName);
-  const sourceMap: { sources: string[] } = JSON.parse(readFileSync(`${bytecodePath}.map`, "utf8"));
+  const bundlePath = path.join(bundleDirectory, bundleName);
+  const sourceMap: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, "utf8"));
   const forbiddenSources = sourceMap.sources.filter((source) =>
     FORBIDDEN_SOURCE_PATTERN.test(source),
   );
@@ -21,7 +21,7 @@ function checkPlatformExport(platform: string): void {
     );
   }
   console.log(
-    `${platform}: ${statSync(bytecodePath).size} bytes, ${sourceMap.sources.length} modules, none from dev/`,
+    `${platform}: ${statSync(bundlePath).size} bytes, ${sourceMap.sources.length} modules, none from dev/`,
   );
 }
 
