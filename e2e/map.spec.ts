@@ -4,7 +4,7 @@ import { darkTheme, lightTheme, type Theme } from "@/constants/theme";
 import { getMapColors } from "@/features/map/lib/map-colors";
 import { buildMapBundle, EXIT_PIN } from "@dev/factories/map";
 
-import { openScenario } from "./support/open-scenario";
+import { openScenario, waitForStableFrame } from "./support/open-scenario";
 
 const SELECTED_PIN_COLOR = "rgb(224, 36, 63)";
 
@@ -106,4 +106,26 @@ test("a tile that is unloaded releases its canvas", async ({ page }) => {
   await page.getByRole("button", { name: "Zoom out" }).click();
 
   await expect.poll(() => canvas?.getAttribute("width")).toBe("0");
+});
+
+test("a page that gets its size after the first commands is fitted to the pins", async ({
+  page,
+}) => {
+  await openScenario(page, "map-myeongdong");
+  const firstPin = getMapFrame(page).locator(".marker-pin").first();
+  await firstPin.waitFor();
+  await waitForStableFrame(page);
+  const expectedBox = await firstPin.boundingBox();
+  await page.getByRole("button", { name: "Go back" }).click();
+  const zeroSizeStyle = await page.addStyleTag({
+    content: "iframe { max-width: 0; max-height: 0 }",
+  });
+
+  await page.getByTestId("map-thumbnail").click();
+  await getMapFrame(page).locator("body.has-content").waitFor({ state: "attached" });
+  await zeroSizeStyle.evaluate((element) => element.parentNode?.removeChild(element));
+  await firstPin.waitFor();
+  await waitForStableFrame(page);
+
+  expect(await firstPin.boundingBox()).toEqual(expectedBox);
 });

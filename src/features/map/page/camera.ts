@@ -45,7 +45,8 @@ export function createMap(elementId: string): LeafletMap {
 
 export function observeSize(map: LeafletMap, onResize: () => void): void {
   const observer = new ResizeObserver(() => {
-    map.invalidateSize();
+    // An immediate `moveend` would start a pan into PAN_LIMITS that then shifts the fitted view.
+    map.invalidateSize({ debounceMoveend: true });
     onResize();
   });
   observer.observe(map.getContainer());
@@ -66,15 +67,16 @@ export function createZoomQueue(map: LeafletMap): (zoomDelta: number) => void {
 }
 
 export function fitView(map: LeafletMap, coordinates: Coordinate[]): void {
-  const { x: width, y: height } = map.getSize();
-  // A web view has no size until its first layout.
-  if (coordinates.length === 0 || width === 0 || height === 0) return;
+  if (coordinates.length === 0 || !hasSize(map)) return;
 
   const options = { ...getPadding(map), maxZoom: MAX_FIT_ZOOM, animate: false };
   map.fitBounds(latLngBounds(coordinates), options);
 }
 
 export function revealCoordinate(map: LeafletMap, coordinate: Coordinate): void {
+  // A pan that starts before the first layout would still be running after `fitView`.
+  if (!hasSize(map)) return;
+
   map.panInside(coordinate, { ...getPadding(map), animate: map.options.zoomAnimation });
 }
 
@@ -82,6 +84,12 @@ export function getViewport(map: LeafletMap): Viewport {
   const { x, y } = map.getPixelBounds().getTopLeft();
   const { x: width, y: height } = map.getSize();
   return { x, y, width, height, zoom: map.getZoom() };
+}
+
+/** A web view has no size until its first layout. */
+function hasSize(map: LeafletMap): boolean {
+  const { x: width, y: height } = map.getSize();
+  return width > 0 && height > 0;
 }
 
 function getPadding(map: LeafletMap): FitBoundsOptions {
