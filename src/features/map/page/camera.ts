@@ -28,7 +28,6 @@ export function createMap(elementId: string): LeafletMap {
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     zoomSnap: 0,
-    maxBounds: PAN_LIMITS,
     maxBoundsViscosity: 1,
     zoomAnimation: isAnimated,
     inertia: isAnimated,
@@ -45,8 +44,7 @@ export function createMap(elementId: string): LeafletMap {
 
 export function observeSize(map: LeafletMap, onResize: () => void): void {
   const observer = new ResizeObserver(() => {
-    // An immediate `moveend` would start a pan into PAN_LIMITS that then shifts the fitted view.
-    map.invalidateSize({ debounceMoveend: true });
+    map.invalidateSize();
     onResize();
   });
   observer.observe(map.getContainer());
@@ -70,11 +68,14 @@ export function fitView(map: LeafletMap, coordinates: Coordinate[]): void {
   if (coordinates.length === 0 || !hasSize(map)) return;
 
   const options = { ...getPadding(map), maxZoom: MAX_FIT_ZOOM, animate: false };
+  // `fitBounds` stops a running pan. With limits set, Leaflet would react by starting another one,
+  // which would continue after the fit and shift the view.
+  map.setMaxBounds(undefined);
   map.fitBounds(latLngBounds(coordinates), options);
+  map.setMaxBounds(PAN_LIMITS);
 }
 
 export function revealCoordinate(map: LeafletMap, coordinate: Coordinate): void {
-  // A pan that starts before the first layout would still be running after `fitView`.
   if (!hasSize(map)) return;
 
   map.panInside(coordinate, { ...getPadding(map), animate: map.options.zoomAnimation });
