@@ -20,7 +20,7 @@ export const PARTICLES = ["이/가", "을/를", "은/는", "와/과", "으로/�
 export const FARE_PLACEHOLDER = /\{fare:([^{}|]+)\}/g;
 
 /** Matches `{to}`, and `{to|으로/로}`, which appends the particle that fits the value. */
-export const STEP_PLACEHOLDER = /\{(\w+)(?:\|([^{}]+))?\}/g;
+const STEP_PLACEHOLDER = /\{(\w+)(?:\|([^{}]+))?\}/g;
 
 export type PlaceholderValues = Partial<Record<string, BilingualText>>;
 

@@ -32,12 +32,12 @@ function createReconnectingNetwork() {
     },
   };
 
-  async function reconnect() {
+  async function reconnectNetwork() {
     await act(async () => listeners.forEach((listener) => listener(true)));
     await act(async () => listeners.forEach((listener) => listener(false)));
   }
 
-  return { networkMonitor, reconnect };
+  return { networkMonitor, reconnectNetwork };
 }
 
 it("makes no request when no URL is configured", async () => {
@@ -92,22 +92,22 @@ it("changes nothing on screen when both attempts fail", async () => {
 });
 
 it("tries again on reconnecting after a failure", async () => {
-  const { networkMonitor, reconnect } = createReconnectingNetwork();
+  const { networkMonitor, reconnectNetwork } = createReconnectingNetwork();
   const downloadBundle = jest.fn().mockRejectedValue(new Error("Network Error"));
   await runRefresh(downloadBundle, { networkMonitor });
 
   downloadBundle.mockResolvedValue(UPDATE_TEXT);
-  await reconnect();
+  await reconnectNetwork();
 
   expect(screen.getByText(`Version ${UPDATE_VERSION}`)).toBeOnTheScreen();
 });
 
 it("does not download again on reconnecting after a success", async () => {
-  const { networkMonitor, reconnect } = createReconnectingNetwork();
+  const { networkMonitor, reconnectNetwork } = createReconnectingNetwork();
   const downloadBundle = jest.fn().mockResolvedValue(UPDATE_TEXT);
   await runRefresh(downloadBundle, { networkMonitor });
 
-  await reconnect();
+  await reconnectNetwork();
 
   expect(downloadBundle).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,6 @@
 import type { FieldPath } from "../problem";
 
-export interface StringField {
+interface StringField {
   path: FieldPath;
   /** The innermost key: "sources" for both `sources: a` and `sources: [a, b]`. */
   key: string;
